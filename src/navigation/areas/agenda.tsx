@@ -1,0 +1,3 @@
+export const agendaTab = null;
+
+export const agendaScreens = null;

@@ -1,0 +1,3 @@
+export const equipmentTab = null;
+
+export const itemsScreens = null;

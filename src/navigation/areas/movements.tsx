@@ -1,0 +1,3 @@
+export const scanTab = null;
+
+export const movementsScreens = null;

@@ -1,0 +1,3 @@
+export const settingsTab = null;
+
+export const settingsScreens = null;
