@@ -25,6 +25,7 @@ export interface BleConnectionHandlers {
 export interface BleConnection {
   /** Writes with response. */
   write(bytes: Uint8Array): Promise<void>;
+  /** Never rejects: a link that is already down counts as closed. */
   disconnect(): Promise<void>;
 }
 
