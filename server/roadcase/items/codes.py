@@ -1,0 +1,62 @@
+"""Code normalisation, which the app repeats, and the history of each item's codes."""
+
+import re
+from collections.abc import Collection
+from uuid import UUID
+
+from roadcase.enums import CodeType
+from roadcase.versioning import CompanyWrite
+
+CODE_COLUMNS = {CodeType.QR: "qr_code", CodeType.NFC: "nfc_uid", CodeType.RFID: "rfid_epc"}
+
+HEX_SEPARATORS = re.compile(r"[\s:-]")
+# An ISO 15693 UID has 8 bytes and starts with E0. Android reports its bytes in reverse order.
+REVERSED_ISO_15693_UID = re.compile(r"(?!E0)[0-9A-F]{14}E0")
+
+
+def normalize_code(code_type: CodeType, raw_code: str) -> str:
+    if code_type is CodeType.QR:
+        return raw_code.strip()
+    code = HEX_SEPARATORS.sub("", raw_code).upper()
+    if code_type is CodeType.NFC and REVERSED_ISO_15693_UID.fullmatch(code):
+        return bytes.fromhex(code)[::-1].hex().upper()
+    return code
+
+
+def record_item_codes(
+    write: CompanyWrite, item_ids: Collection[UUID], user_id: UUID | None = None
+) -> None:
+    """Bring `item_codes` in line with the code columns of `item_ids`.
+
+    Raises IntegrityError if another item holds one of the codes. `user_id` is the author on a
+    phone, or None for the back office.
+    """
+    write.session.flush()
+    parameters = {"item_ids": list(item_ids), "user_id": user_id}
+    write.execute_sql(
+        """
+        UPDATE item_codes SET replaced_at = :now, replaced_by = :user_id
+        FROM items
+        WHERE items.id = ANY(:item_ids) AND items.company_id = :company_id
+          AND item_codes.item_id = items.id AND replaced_at IS NULL
+          AND code IS DISTINCT FROM
+              CASE code_type WHEN 'qr' THEN qr_code WHEN 'nfc' THEN nfc_uid ELSE rfid_epc END
+        """,
+        **parameters,
+    )
+    write.execute_sql(
+        """
+        INSERT INTO item_codes (id, company_id, item_id, code_type, code, assigned_at, assigned_by)
+        SELECT DISTINCT ON (items.id, held.code)
+            gen_random_uuid(), company_id, items.id, held.code_type, held.code, :now, :user_id
+        FROM items,
+            LATERAL (VALUES ('qr'::code_type, qr_code), ('nfc', nfc_uid), ('rfid', rfid_epc))
+            AS held (code_type, code)
+        WHERE items.id = ANY(:item_ids) AND company_id = :company_id AND held.code IS NOT NULL
+          AND held.code NOT IN (
+              SELECT code FROM item_codes WHERE item_id = items.id AND replaced_at IS NULL
+          )
+        ORDER BY items.id, held.code, held.code_type
+        """,
+        **parameters,
+    )

@@ -1,0 +1,66 @@
+"""One database serves the whole run. Each test isolates itself with a company of its own."""
+
+import secrets
+
+import pytest
+from fastapi.testclient import TestClient
+from sqlmodel import Session
+
+from dev.temporary_database import create_temporary_database
+from roadcase.database import create_database_engine
+from roadcase.main import create_app
+from roadcase.settings import Settings
+from tests.factories import CompanyFactory
+
+
+class RecordingMailer:
+    def __init__(self):
+        self.messages = []
+
+    async def send_message(self, message):
+        self.messages.append(message)
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def settings(database_url):
+    return Settings(database_url=database_url, jwt_secret=secrets.token_hex(32))
+
+
+@pytest.fixture(scope="session")
+def engine(database_url):
+    engine = create_database_engine(database_url)
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def session(engine):
+    with Session(engine, expire_on_commit=False) as session:
+        yield session
+
+
+@pytest.fixture(scope="session")
+def mailer():
+    return RecordingMailer()
+
+
+@pytest.fixture(scope="session")
+def client(settings, mailer):
+    with TestClient(create_app(settings, mailer)) as client:
+        yield client
+
+
+@pytest.fixture
+def company(engine, settings):
+    return CompanyFactory(engine, settings)
+
+
+@pytest.fixture
+def other_company(engine, settings):
+    return CompanyFactory(engine, settings)
