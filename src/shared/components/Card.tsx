@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { PressHandler } from '../hooks/useAsyncPress';
+import { createStyles } from '../theme/createStyles';
+import { radius, spacing } from '../theme/tokens';
+import { Touchable } from './Touchable';
+
+interface CardProps {
+  children: ReactNode;
+  onPress?: PressHandler;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export function Card({ onPress, style, ...viewProps }: CardProps): ReactElement {
+  const styles = useStyles();
+  if (!onPress) return <View {...viewProps} style={[styles.card, style]} />;
+  return <Touchable {...viewProps} onPress={onPress} style={[styles.card, style]} />;
+}
+
+const useStyles = createStyles(({ colors, shadows }) => ({
+  card: {
+    padding: spacing.lg,
+    gap: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+}));

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Chip as PaperChip } from 'react-native-paper';
+
+import { createStyles } from '../theme/createStyles';
+import { radius, sizes, spacing, typography } from '../theme/tokens';
+
+const CHIP_HEIGHT = 32;
+const TOUCH_MARGIN = (sizes.touchTarget - CHIP_HEIGHT) / 2;
+
+interface FilterChipsProps<Value> {
+  options: readonly { value: Value; label: string }[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  /** Wraps onto more lines instead of scrolling sideways. */
+  isWrapping?: boolean;
+}
+
+export function FilterChips<Value extends string>({
+  options,
+  value,
+  onChange,
+  isWrapping,
+}: FilterChipsProps<Value>): ReactElement {
+  const styles = useStyles();
+  const chips = options.map((option) => {
+    const isSelected = option.value === value;
+    return (
+      <PaperChip
+        key={option.value}
+        compact
+        selected={isSelected}
+        showSelectedCheck={false}
+        hitSlop={{ top: TOUCH_MARGIN, bottom: TOUCH_MARGIN }}
+        onPress={() => onChange(option.value)}
+        style={[styles.chip, isSelected && styles.selectedChip]}
+        textStyle={[styles.label, isSelected && styles.selectedLabel]}
+      >
+        {option.label}
+      </PaperChip>
+    );
+  });
+
+  if (isWrapping) return <View style={[styles.row, styles.wrapping]}>{chips}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  scroller: { flexGrow: 0 },
+  row: { flexDirection: 'row', columnGap: spacing.sm },
+  wrapping: { flexWrap: 'wrap' },
+  chip: {
+    marginVertical: TOUCH_MARGIN,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  selectedChip: { borderColor: colors.success, backgroundColor: colors.tints.success },
+  label: {
+    ...typography.label,
+    marginLeft: spacing.md,
+    marginRight: spacing.md,
+    color: colors.textSecondary,
+  },
+  selectedLabel: { color: colors.success },
+}));

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useAsyncPress, type PressHandler } from '../hooks/useAsyncPress';
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: PressHandler;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A button without a look of its own. It dims while pressed or disabled. */
+export function Touchable({
+  onPress,
+  style,
+  role = 'button',
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  const { press } = useAsyncPress(onPress);
+  return (
+    <Pressable
+      {...pressableProps}
+      role={role}
+      onPress={press}
+      style={({ pressed }) => [style, pressed && styles.pressed, pressableProps.disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,26 @@
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+
+import { usePreferences } from '../preferences/usePreferences';
+import { useServices } from '../services/ServicesContext';
+import { createFormatter } from './createFormatter';
+import { createI18n } from './createI18n';
+import { resolveLanguage } from './languages';
+import { FormatterContext } from './useFormat';
+
+export function I18nProvider({ children }: PropsWithChildren): ReactElement {
+  const { system } = useServices();
+  const { preferences } = usePreferences();
+  const { code } = resolveLanguage(
+    preferences.language === 'system' ? system.getLanguageTags() : [preferences.language],
+  );
+  const uses24HourClock = system.uses24HourClock();
+  const i18n = useMemo(() => createI18n(code), [code]);
+  const formatter = useMemo(() => createFormatter(i18n, uses24HourClock), [i18n, uses24HourClock]);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <FormatterContext value={formatter}>{children}</FormatterContext>
+    </I18nextProvider>
+  );
+}

@@ -1,0 +1,1 @@
+export const timeClock = {} as const;

@@ -1,0 +1,21 @@
+import { enUS } from 'date-fns/locale/en-US';
+
+import { en } from './en';
+
+/** The first entry is the fallback. Each `name` is written in its own language. */
+export const LANGUAGES = [{ code: 'en', name: 'English', dateLocale: enUS, resources: en }] as const;
+
+export type LanguageDefinition = (typeof LANGUAGES)[number];
+export type Language = LanguageDefinition['code'];
+
+function getPrimarySubtag(languageTag: string): string | undefined {
+  return languageTag.toLowerCase().split('-')[0];
+}
+
+/** Returns the supported language for the first of `languageTags` that has one, whatever its region. */
+export function resolveLanguage(languageTags: readonly string[]): LanguageDefinition {
+  const matches = languageTags.flatMap((tag) =>
+    LANGUAGES.filter(({ code }) => getPrimarySubtag(code) === getPrimarySubtag(tag)),
+  );
+  return matches[0] ?? LANGUAGES[0];
+}

@@ -1,0 +1,15 @@
+import type { StyleSheet } from 'react-native';
+
+import { darkTheme, lightTheme, type Theme } from './themes';
+import { useTheme } from './useTheme';
+
+/** Builds one style sheet per theme and returns a hook that selects the current one. */
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const lightStyles = buildStyles(lightTheme);
+  const darkStyles = buildStyles(darkTheme);
+  return function useStyles() {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}
