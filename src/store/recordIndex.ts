@@ -1,0 +1,187 @@
+import type {
+  Attendance,
+  CrewMember,
+  Event,
+  Incident,
+  Item,
+  MaintenanceOrder,
+  Movement,
+  PickLine,
+  Punch,
+  RecordChanges,
+  RecordsByType,
+  RecordSet,
+  RecordType,
+} from '../domain/records';
+import { getAttendanceId, RECORD_TYPES } from '../domain/records';
+import type { RecordView } from '../domain/recordView';
+import { RecordTable } from './recordTable';
+import { CodeIndex, EventLineIndex, GroupIndex } from './tableIndexes';
+
+/** The phone's records in memory. A change costs in proportion to its own size, not to the catalogue's. */
+export class RecordIndex implements RecordView {
+  private readonly itemsByCode = new CodeIndex();
+  private readonly itemsByCase = new GroupIndex<Item>((item) => (item.mergedIntoId ? null : item.caseId));
+  private readonly linesByEvent = new EventLineIndex();
+  private readonly linesByItem = new GroupIndex<PickLine>((line) => line.itemId);
+  private readonly movementsByItem = new GroupIndex<Movement>((movement) => movement.itemIds);
+  private readonly ordersByItem = new GroupIndex<MaintenanceOrder>((order) => order.itemId);
+  private readonly incidentsByItem = new GroupIndex<Incident>((incident) => incident.itemId);
+  private readonly attendanceByEvent = new GroupIndex<Attendance>((mark) => mark.eventId);
+
+  private readonly tables: { [Type in RecordType]: RecordTable<RecordsByType[Type]> } = {
+    events: new RecordTable(),
+    items: new RecordTable([this.itemsByCode, this.itemsByCase]),
+    lines: new RecordTable([this.linesByEvent, this.linesByItem]),
+    movements: new RecordTable([this.movementsByItem]),
+    orders: new RecordTable([this.ordersByItem]),
+    incidents: new RecordTable([this.incidentsByItem]),
+    attendance: new RecordTable([this.attendanceByEvent]),
+    crew: new RecordTable(),
+    punches: new RecordTable(),
+  };
+
+  private catalogue: { source: readonly Item[]; unmergedItems: readonly Item[] } | null = null;
+
+  applyChanges(changes: RecordChanges): void {
+    RECORD_TYPES.forEach((type) => this.applyChangesOfType(type, changes));
+  }
+
+  /** The changes that roll `changes` back. Call it before `applyChanges(changes)`. */
+  invertChanges(changes: RecordChanges): RecordChanges {
+    const inverse: RecordChanges = { saved: {}, removedIds: {} };
+    RECORD_TYPES.forEach((type) => this.invertChangesOfType(type, changes, inverse));
+    return inverse;
+  }
+
+  getEvent(eventId: string): Event | undefined {
+    return this.tables.events.get(eventId);
+  }
+
+  getEvents(): readonly Event[] {
+    return this.tables.events.getAll();
+  }
+
+  getItem(itemId: string): Item | undefined {
+    const item = this.tables.items.get(itemId);
+    return item?.mergedIntoId ? this.tables.items.get(item.mergedIntoId) : item;
+  }
+
+  getItems(): readonly Item[] {
+    const source = this.tables.items.getAll();
+    if (this.catalogue?.source !== source) {
+      this.catalogue = { source, unmergedItems: source.filter((item) => item.mergedIntoId === null) };
+    }
+    return this.catalogue.unmergedItems;
+  }
+
+  getItemByCode(code: string): Item | undefined {
+    return this.itemsByCode.get(code);
+  }
+
+  getItemsByCodeIgnoringCase(code: string): readonly Item[] {
+    return this.itemsByCode.getIgnoringCase(code);
+  }
+
+  getCaseItems(caseId: string): readonly Item[] {
+    return this.itemsByCase.get(caseId);
+  }
+
+  getLine(eventId: string, itemId: string): PickLine | undefined {
+    return this.linesByEvent.get(eventId, itemId);
+  }
+
+  getEventLines(eventId: string): readonly PickLine[] {
+    return this.linesByEvent.getAll(eventId);
+  }
+
+  getItemLines(itemId: string): readonly PickLine[] {
+    return this.linesByItem.get(itemId);
+  }
+
+  getMovement(movementId: string): Movement | undefined {
+    return this.tables.movements.get(movementId);
+  }
+
+  getMovements(): readonly Movement[] {
+    return this.tables.movements.getAll();
+  }
+
+  getItemMovements(itemId: string): readonly Movement[] {
+    return this.movementsByItem.get(itemId);
+  }
+
+  getOrder(orderId: string): MaintenanceOrder | undefined {
+    return this.tables.orders.get(orderId);
+  }
+
+  getOrders(): readonly MaintenanceOrder[] {
+    return this.tables.orders.getAll();
+  }
+
+  getItemOrders(itemId: string): readonly MaintenanceOrder[] {
+    return this.ordersByItem.get(itemId);
+  }
+
+  getIncident(incidentId: string): Incident | undefined {
+    return this.tables.incidents.get(incidentId);
+  }
+
+  getIncidents(): readonly Incident[] {
+    return this.tables.incidents.getAll();
+  }
+
+  getItemIncidents(itemId: string): readonly Incident[] {
+    return this.incidentsByItem.get(itemId);
+  }
+
+  getAttendance(eventId: string, userId: string): Attendance | undefined {
+    return this.tables.attendance.get(getAttendanceId(eventId, userId));
+  }
+
+  getEventAttendance(eventId: string): readonly Attendance[] {
+    return this.attendanceByEvent.get(eventId);
+  }
+
+  getCrewMember(userId: string): CrewMember | undefined {
+    return this.tables.crew.get(userId);
+  }
+
+  getCrew(): readonly CrewMember[] {
+    return this.tables.crew.getAll();
+  }
+
+  getPunch(punchId: string): Punch | undefined {
+    return this.tables.punches.get(punchId);
+  }
+
+  getPunches(): readonly Punch[] {
+    return this.tables.punches.getAll();
+  }
+
+  private applyChangesOfType<Type extends RecordType>(type: Type, changes: RecordChanges): void {
+    const table = this.tables[type];
+    changes.removedIds[type]?.forEach((id) => table.remove(id));
+    getSavedRecords(changes.saved, type).forEach((record) => table.save(record));
+  }
+
+  private invertChangesOfType<Type extends RecordType>(
+    type: Type,
+    changes: RecordChanges,
+    inverse: { saved: { [Key in Type]?: RecordsByType[Key][] }; removedIds: RecordChanges['removedIds'] },
+  ): void {
+    const table = this.tables[type];
+    const savedIds = getSavedRecords(changes.saved, type).map((record) => record.id);
+    inverse.saved[type] = [...savedIds, ...(changes.removedIds[type] ?? [])].flatMap(
+      (id) => table.get(id) ?? [],
+    );
+    inverse.removedIds[type] = savedIds.filter((id) => !table.get(id));
+  }
+}
+
+function getSavedRecords<Type extends RecordType>(
+  saved: Partial<RecordSet>,
+  type: Type,
+): RecordsByType[Type][] {
+  return saved[type] ?? [];
+}
