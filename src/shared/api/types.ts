@@ -1,0 +1,14 @@
+import type { components } from './schema';
+
+type Schemas = components['schemas'];
+
+export type User = Schemas['User'];
+export type SessionResponse = Schemas['SessionResponse'];
+export type ErrorResponse = Schemas['ErrorResponse'];
+export type PasswordChange = Schemas['PasswordChangeRequest'];
+export type PullResponse = Schemas['PullResponse'];
+export type PushRequest = Schemas['PushRequest'];
+export type PushResponse = Schemas['PushResponse'];
+export type WireOperation = Schemas['Operation'];
+export type RecordResult = Schemas['RecordResult'];
+export type RejectionReason = Schemas['RejectionReason'];

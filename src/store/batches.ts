@@ -1,0 +1,11 @@
+/** Calls `processBatch` for each slice of `values`, and lets the UI handle input between two calls. */
+export async function processInBatches<Value>(
+  values: readonly Value[],
+  batchSize: number,
+  processBatch: (batch: Value[]) => void | Promise<void>,
+): Promise<void> {
+  for (let start = 0; start < values.length; start += batchSize) {
+    if (start > 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    await processBatch(values.slice(start, start + batchSize));
+  }
+}

@@ -1,0 +1,50 @@
+import type { Database } from './database';
+import { loadOutbox, type AttentionEntry, type Outbox } from './outbox';
+import { getPhotoUploads, loadPhotoQueue, type PhotoQueue } from './photoQueue';
+
+/** Everything that one user has saved and the server may not have. */
+export interface Uploads {
+  outbox: Outbox;
+  photoQueue: PhotoQueue;
+}
+
+export async function loadUploads(database: Database, keys: string[]): Promise<Uploads> {
+  const [outbox, photoQueue] = await Promise.all([
+    loadOutbox(database, keys),
+    loadPhotoQueue(database, keys),
+  ]);
+  return { outbox, photoQueue };
+}
+
+export function countPendingUploads({ outbox, photoQueue }: Uploads): number {
+  const entries = outbox.getEntries('queued', 'accepted', 'pulled');
+  const photos = [...entries.flatMap(getPhotoUploads), ...photoQueue.getUploads()];
+  const photoIds = new Set(photos.filter((photo) => !photo.reason).map((photo) => photo.photoId));
+  return entries.length + photoIds.size + outbox.unreadableCount;
+}
+
+export function getAttentionEntries({ outbox, photoQueue }: Uploads): AttentionEntry[] {
+  return [
+    ...outbox
+      .getEntries('rejected')
+      .flatMap(({ operation, createdAt, reason }): AttentionEntry[] =>
+        reason ? [{ kind: 'operation', id: operation.id, createdAt, operation, reason }] : [],
+      ),
+    ...photoQueue
+      .getUploads()
+      .flatMap(({ photoId, incidentId, createdAt, reason }): AttentionEntry[] =>
+        reason ? [{ kind: 'photo', id: photoId, createdAt, incidentId, reason }] : [],
+      ),
+  ];
+}
+
+/** Removes a rejected operation or photo, and resolves to the ids of the photo files that it leaves unused. */
+export async function removeAttentionEntry({ outbox, photoQueue }: Uploads, id: string): Promise<string[]> {
+  if (photoQueue.getUploads().some(({ photoId, reason }) => reason && photoId === id)) {
+    await photoQueue.remove(id);
+    return [id];
+  }
+  const entries = outbox.getEntries('rejected').filter((entry) => entry.operation.id === id);
+  await outbox.remove(entries);
+  return entries.flatMap(getPhotoUploads).map((upload) => upload.photoId);
+}
