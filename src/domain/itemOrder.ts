@@ -1,0 +1,24 @@
+import { getDisplayCode } from './codes';
+import type { Item } from './records';
+
+export function compareText(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+
+/** Sorts by name, then code. Compares keys, because `localeCompare` makes a native call per pair on Hermes. */
+export function sortByItemName<Row>(rows: readonly Row[], getItem: (row: Row) => Item): Row[] {
+  const nameKeys = new Map<string, string>();
+  return rows
+    .map((row) => {
+      const item = getItem(row);
+      const nameKey =
+        nameKeys.get(item.name) ?? item.name.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase();
+      nameKeys.set(item.name, nameKey);
+      return { row, key: `${nameKey}\n${getDisplayCode(item) ?? item.id}` };
+    })
+    .sort((left, right) => compareText(left.key, right.key))
+    .map(({ row }) => row);
+}
