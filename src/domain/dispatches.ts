@@ -1,6 +1,5 @@
-import { lightFormat } from 'date-fns';
-
 import type { ReadMethod } from '../shared/scanTypes';
+import { toDateKey } from '../shared/utils/dates';
 import type { ActionContext, ActionPlan } from './action';
 import { toTimestamp } from './action';
 import { isBlockedStatus } from './itemStatus';
@@ -28,10 +27,6 @@ export interface DispatchForm {
 
 export type DispatchField = keyof DispatchForm;
 
-function getLocalDate(timeMs: number): string {
-  return lightFormat(timeMs, 'yyyy-MM-dd');
-}
-
 /** One element per item: two entries can name the same item after a merge. */
 function resolveEntries(view: RecordView, entries: readonly DispatchEntry[]): Map<Item, ReadMethod> {
   const methodsByItem = new Map<Item, ReadMethod>();
@@ -51,7 +46,7 @@ function validateItems(items: Item[]): FieldError | undefined {
 
 function validateReturnDate(date: string | null, nowMs: number): FieldError | undefined {
   if (date === null) return { kind: 'required' };
-  return date < getLocalDate(nowMs) ? { kind: 'pastDate' } : undefined;
+  return date < toDateKey(nowMs) ? { kind: 'pastDate' } : undefined;
 }
 
 /** `destination` is required only when `reason` is blank. */
@@ -97,7 +92,7 @@ export function planSaveDispatch(
 
 /** Overdue from the local day after `expectedReturn`, while an item is still expected back. */
 export function isMovementOverdue(view: RecordView, movement: Movement, nowMs: number): boolean {
-  if (movement.status === 'closed' || movement.expectedReturn >= getLocalDate(nowMs)) return false;
+  if (movement.status === 'closed' || movement.expectedReturn >= toDateKey(nowMs)) return false;
   return movement.itemIds.some((itemId) => {
     const item = view.getItem(itemId);
     return item !== undefined && isExpectedBack(item) && !isReturnedOnMovement(movement, itemId);

@@ -1,3 +1,4 @@
+import { foldText } from '../shared/utils/foldText';
 import { getDisplayCode } from './codes';
 import type { Item } from './records';
 
@@ -6,16 +7,13 @@ export function compareText(left: string, right: string): number {
   return left < right ? -1 : 1;
 }
 
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
-
 /** Sorts by name, then code. Compares keys, because `localeCompare` makes a native call per pair on Hermes. */
 export function sortByItemName<Row>(rows: readonly Row[], getItem: (row: Row) => Item): Row[] {
   const nameKeys = new Map<string, string>();
   return rows
     .map((row) => {
       const item = getItem(row);
-      const nameKey =
-        nameKeys.get(item.name) ?? item.name.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase();
+      const nameKey = nameKeys.get(item.name) ?? foldText(item.name);
       nameKeys.set(item.name, nameKey);
       return { row, key: `${nameKey}\n${getDisplayCode(item) ?? item.id}` };
     })
