@@ -1,0 +1,86 @@
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../../shared/components/IconButton';
+import { TitlePill } from '../../shared/components/TitlePill';
+import { useServices } from '../../shared/services/ServicesContext';
+import { createStyles } from '../../shared/theme/createStyles';
+import { radius, sizes, spacing } from '../../shared/theme/tokens';
+import type { ScanInputs } from './useScanInputs';
+import { ViewfinderFrame } from './ViewfinderFrame';
+
+const WINDOW_HEIGHT_SHARE = 0.46;
+const MAX_FRAME_SIZE = 240;
+
+interface CameraPanelProps extends PropsWithChildren {
+  title: string;
+  inputs: ScanInputs;
+  /** Takes all free height instead of leaving room for a list. */
+  isExpanded: boolean;
+  onClose: () => void;
+}
+
+/** The live camera. `children` float over its lower edge. */
+export function CameraPanel({
+  title,
+  inputs,
+  isExpanded,
+  onClose,
+  children,
+}: CameraPanelProps): ReactElement {
+  const { t } = useTranslation('scanner');
+  const styles = useStyles();
+  const { Preview } = useServices().camera;
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const paddingTop = Math.max(useSafeAreaInsets().top + spacing.sm, spacing.lg);
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE + radius.sheet;
+  const { isActive, cameraAccess, reportCameraCode } = inputs;
+
+  return (
+    <View style={[styles.panel, isExpanded ? styles.expanded : { height }]}>
+      {isActive && cameraAccess.status === 'granted' && (
+        <Preview isTorchOn={isTorchOn} onCode={reportCameraCode} onError={cameraAccess.reportFailure} />
+      )}
+      <View style={[styles.titleRow, { paddingTop }]}>
+        <IconButton icon="close" variant="onBrand" accessibilityLabel={t('camera.close')} onPress={onClose} />
+        <TitlePill title={title} />
+        <IconButton
+          icon="flashlight"
+          variant="onBrand"
+          accessibilityLabel={t('camera.torch')}
+          isSelected={isTorchOn}
+          onPress={() => setIsTorchOn(!isTorchOn)}
+        />
+      </View>
+      <View style={styles.viewfinder}>
+        <View style={styles.frame}>
+          <ViewfinderFrame />
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  // The sheet beneath overlaps the panel, so that the picture shows behind its round corners.
+  panel: { marginBottom: -radius.sheet, overflow: 'hidden', backgroundColor: colors.cameraBackground },
+  expanded: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  viewfinder: {
+    flex: 1,
+    justifyContent: 'center',
+    marginBottom: radius.sheet,
+    paddingTop: spacing.lg,
+    paddingBottom: sizes.control + spacing.xl,
+  },
+  frame: { flex: 1, maxHeight: MAX_FRAME_SIZE },
+}));

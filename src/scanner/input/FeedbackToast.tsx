@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ToastView } from '../../shared/components/ToastView';
+import type { ScanCue } from '../../shared/services/deviceTypes';
+import type { Tone } from '../../shared/theme/colors';
+import { spacing } from '../../shared/theme/tokens';
+import type { ScanFeedbackState } from './useScanFeedback';
+
+export const CUE_TONES: Record<ScanCue, Tone> = { success: 'success', repeat: 'warning', refusal: 'danger' };
+
+/** Floats at the bottom of its parent. */
+export function FeedbackToast({ scanFeedback }: { scanFeedback: ScanFeedbackState }): ReactElement | null {
+  const { feedback, clearFeedback } = scanFeedback;
+  if (!feedback) return null;
+
+  const actions = feedback.actions?.map((action) => ({
+    ...action,
+    onPress: () => {
+      clearFeedback();
+      return action.onPress();
+    },
+  }));
+
+  return (
+    <View style={styles.overlay}>
+      <ToastView
+        tone={CUE_TONES[feedback.cue]}
+        title={feedback.title}
+        detail={feedback.detail}
+        actions={actions}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.md },
+});

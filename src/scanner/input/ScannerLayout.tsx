@@ -1,0 +1,108 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { KeyboardAvoider } from '../../shared/components/KeyboardAvoider';
+import { ProgressBar } from '../../shared/components/ProgressBar';
+import { Text } from '../../shared/components/Text';
+import { useBottomInset } from '../../shared/hooks/useBottomInset';
+import type { CodeRead } from '../../shared/scanTypes';
+import { spacing } from '../../shared/theme/tokens';
+import { CameraPanel } from './CameraPanel';
+import { FeedbackToast } from './FeedbackToast';
+import { ModePanel } from './ModePanel';
+import { ScanControls } from './ScanControls';
+import type { ScanMode } from './scanMode';
+import { useStyles } from './ScannerLayout.styles';
+import { TypeCodeButton } from './TypeCodeButton';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import type { ScanFeedbackState } from './useScanFeedback';
+import { useScanInputs } from './useScanInputs';
+
+interface ScannerLayoutProps {
+  /** Shown over the live camera. */
+  title: string;
+  /** Shown while the camera is closed. */
+  header: ReactNode;
+  /** Shown beneath the live camera. */
+  summary?: string;
+  /** From 0 to 1; shown beneath `summary`. */
+  progress?: number;
+  scanFeedback: ScanFeedbackState;
+  /** Called only while the screen is focused and the app is in the foreground. */
+  onRead: (read: CodeRead) => void;
+  /** Shows the Sweep control. */
+  onSweep?: () => void;
+  /** Replaces the action of the camera's close button, which otherwise closes only the camera. */
+  onCloseCamera?: () => void;
+  /** Shown beneath the controls. */
+  footer?: ReactNode;
+  initialMode?: ScanMode;
+  /** Ignores reads and releases the devices. */
+  isPaused?: boolean;
+  /** The live camera takes the space of `children` too. */
+  isCameraExpanded?: boolean;
+  hasTabBar?: boolean;
+  children?: ReactNode;
+}
+
+/** The scanner of every screen that takes a code: camera, NFC, RFID single and keyboard, around a list. */
+export function ScannerLayout(props: ScannerLayoutProps): ReactElement {
+  const { summary, progress, scanFeedback, isCameraExpanded = false } = props;
+  const styles = useStyles();
+  const inputs = useScanInputs({
+    initialMode: props.initialMode ?? null,
+    isPaused: props.isPaused ?? false,
+    onRead: props.onRead,
+    showFeedback: scanFeedback.showFeedback,
+  });
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const bottomInset = useBottomInset(props.hasTabBar);
+  const paddingBottom = isKeyboardVisible ? spacing.md : Math.max(bottomInset, spacing.md);
+  const isCameraOpen = inputs.mode === 'camera' && !inputs.cameraAccess.isUnavailable;
+  const isContentVisible = !(isCameraOpen && isCameraExpanded);
+  const toast = <FeedbackToast scanFeedback={scanFeedback} />;
+
+  return (
+    <KeyboardAvoider style={styles.screen}>
+      {isCameraOpen ? (
+        <CameraPanel
+          title={props.title}
+          inputs={inputs}
+          isExpanded={isCameraExpanded}
+          onClose={props.onCloseCamera ?? (() => inputs.setMode(null))}
+        >
+          {toast}
+        </CameraPanel>
+      ) : (
+        props.header
+      )}
+
+      {isCameraOpen && (
+        <View style={styles.summary}>
+          <View style={styles.summaryRow}>
+            <Text variant="section" isTabular style={styles.summaryText}>
+              {summary}
+            </Text>
+            <TypeCodeButton onPress={() => inputs.setMode('keyboard')} />
+          </View>
+          {progress !== undefined && (
+            <ProgressBar progress={progress} variant="page" accessibilityLabel={summary ?? props.title} />
+          )}
+        </View>
+      )}
+
+      {isContentVisible && (
+        <View style={styles.content}>
+          {props.children}
+          {!isCameraOpen && toast}
+        </View>
+      )}
+
+      <View style={[styles.dock, { paddingBottom }, props.hasTabBar && styles.dockOverTabBar]}>
+        <ModePanel inputs={inputs} />
+        {!isKeyboardVisible && <ScanControls inputs={inputs} onSweep={props.onSweep} />}
+        {props.footer}
+      </View>
+    </KeyboardAvoider>
+  );
+}
