@@ -28,8 +28,12 @@ def database_url():
 
 
 @pytest.fixture(scope="session")
-def settings(database_url):
-    return Settings(database_url=database_url, jwt_secret=secrets.token_hex(32))
+def settings(database_url, tmp_path_factory):
+    return Settings(
+        database_url=database_url,
+        jwt_secret=secrets.token_hex(32),
+        photo_directory=tmp_path_factory.mktemp("photos"),
+    )
 
 
 @pytest.fixture(scope="session")

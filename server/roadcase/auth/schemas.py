@@ -1,32 +1,55 @@
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, StringConstraints, model_validator
 
 from roadcase.enums import Role
 from roadcase.wire import WireModel
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 256
+MAX_EMAIL_LENGTH = 254
+MAX_SIGN_IN_CODE_LENGTH = 32
+
+# An email is only looked up here, so any text that PostgreSQL accepts is treated as unknown.
+Email = Annotated[
+    str,
+    StringConstraints(
+        strip_whitespace=True, to_lower=True, max_length=MAX_EMAIL_LENGTH, pattern=r"^[^\x00]+$"
+    ),
+]
+Password = Annotated[str, StringConstraints(max_length=MAX_PASSWORD_LENGTH)]
+SignInCode = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=MAX_SIGN_IN_CODE_LENGTH)
+]
 
 
 class LoginRequest(WireModel):
-    email: str
-    password: str
+    email: Email
+    password: Password
 
 
 class CodeRequest(WireModel):
-    email: str
+    email: Email
 
 
 class CodeVerifyRequest(WireModel):
-    email: str
-    code: str
+    email: Email
+    code: SignInCode
 
 
 class PasswordChangeRequest(WireModel):
-    new_password: str = Field(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)
-    current_password: str | None = None
-    code: str | None = None
+    """Takes either `currentPassword` or an emailed `code` as proof."""
+
+    new_password: Password = Field(min_length=MIN_PASSWORD_LENGTH)
+    current_password: Password | None = None
+    code: SignInCode | None = None
+
+    @model_validator(mode="after")
+    def check_single_proof(self) -> Self:
+        if bool(self.current_password) == bool(self.code):
+            raise ValueError("exactly one of currentPassword and code is required")
+        return self
 
 
 class User(WireModel):

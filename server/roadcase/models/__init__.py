@@ -7,6 +7,7 @@ from roadcase.models.items import ItemCodeRow, ItemRow
 from roadcase.models.movements import MovementItemRow, MovementRow
 from roadcase.models.operations import OperationRow
 from roadcase.models.scans import ScanEventRow, ScanReversalRow
+from roadcase.models.sign_in import RateLimitRow, SignInCodeRow
 from roadcase.models.timekeeping import AttendanceRow, PunchRow
 
 __all__ = [
@@ -24,7 +25,9 @@ __all__ = [
     "PhotoRow",
     "PickLineRow",
     "PunchRow",
+    "RateLimitRow",
     "ScanEventRow",
     "ScanReversalRow",
+    "SignInCodeRow",
     "UserRow",
 ]
