@@ -5,7 +5,7 @@ import { decodeCapture, formatEvent } from './decodeCapture';
 
 function replayCapture(path: string): void {
   // npm runs scripts in the package root, and INIT_CWD is the directory of the caller.
-  const captureText = readFileSync(resolve(process.env.INIT_CWD ?? '.', path), 'utf8');
+  const captureText = readFileSync(resolve(String(process.env.INIT_CWD ?? '.'), path), 'utf8');
   const { events, incompleteByteCount } = decodeCapture(captureText);
   events.forEach((event) => console.log(formatEvent(event)));
   if (incompleteByteCount > 0) console.error(`${path}: the last ${incompleteByteCount} bytes are incomplete`);

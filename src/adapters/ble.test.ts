@@ -18,6 +18,7 @@ const mockManager = {
 
 jest.mock('react-native-ble-plx', () => ({
   BleManager: jest.fn(() => mockManager),
+  ScanMode: { Balanced: 1 },
   State: Object.fromEntries(
     ['PoweredOn', 'PoweredOff', 'Unauthorized', 'Unsupported', 'Resetting', 'Unknown'].map((name) => [
       name,

@@ -1,6 +1,6 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { PermissionsAndroid, Platform } from 'react-native';
-import { BleManager, State, type Subscription } from 'react-native-ble-plx';
+import { BleManager, ScanMode, State, type Subscription } from 'react-native-ble-plx';
 
 import type {
   BleConnection,
@@ -10,9 +10,11 @@ import type {
   BluetoothState,
 } from '../shared/services/bleTransport';
 import type { PermissionResult } from '../shared/services/deviceTypes';
+import { needsLocationForBluetooth } from '../shared/utils/bluetoothPermission';
 
 const CONNECT_TIMEOUT_MS = 10_000;
-const ANDROID_12_API_LEVEL = 31;
+/** By default iOS reports each device once and Android every 5 s, too seldom for a live signal strength. */
+const SCAN_OPTIONS = { allowDuplicates: true, scanMode: ScanMode.Balanced };
 
 const BLUETOOTH_STATES: Record<State, BluetoothState> = {
   [State.PoweredOn]: 'on',
@@ -27,9 +29,9 @@ const BLUETOOTH_STATES: Record<State, BluetoothState> = {
 async function requestPermission(): Promise<PermissionResult> {
   if (Platform.OS !== 'android') return 'granted';
   const { BLUETOOTH_SCAN, BLUETOOTH_CONNECT, ACCESS_FINE_LOCATION } = PermissionsAndroid.PERMISSIONS;
-  // The manifest declares neverForLocation, so Android 12 and later need no location permission.
-  const permissions =
-    Platform.Version >= ANDROID_12_API_LEVEL ? [BLUETOOTH_SCAN, BLUETOOTH_CONNECT] : [ACCESS_FINE_LOCATION];
+  const permissions = needsLocationForBluetooth()
+    ? [ACCESS_FINE_LOCATION]
+    : [BLUETOOTH_SCAN, BLUETOOTH_CONNECT];
   const results = await PermissionsAndroid.requestMultiple(permissions);
   return permissions.every((permission) => results[permission] === 'granted') ? 'granted' : 'denied';
 }
@@ -104,9 +106,8 @@ export function createBleTransport(): BleTransport {
       return () => subscription.remove();
     },
     startScan(serviceUuids, onAdvertisement, onError) {
-      // Without allowDuplicates, iOS reports each device once and its signal strength never updates.
       getManager()
-        .startDeviceScan(serviceUuids, { allowDuplicates: true }, (error, device) => {
+        .startDeviceScan(serviceUuids, SCAN_OPTIONS, (error, device) => {
           if (error) onError(error);
           if (!device || device.rssi === null) return;
           onAdvertisement({

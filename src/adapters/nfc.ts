@@ -8,7 +8,7 @@ import NfcManager, {
 } from 'react-native-nfc-manager';
 
 import type { NfcAvailability, NfcReadOptions, NfcService } from '../shared/services/deviceTypes';
-import { createTaskQueue } from '../rfid/taskQueue';
+import { createTaskQueue } from '../shared/utils/taskQueue';
 
 const ANDROID_ISO_15693_TECH = 'android.nfc.tech.NfcV';
 const ANDROID_READER_FLAGS =

@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services, Unsubscribe } from '../shared/services/types';
+import { createTaskQueue } from '../shared/utils/taskQueue';
 import { createRadio, type RadioClaim } from './radio';
 import { createReaderLink, type ReaderLink } from './readerLink';
 import { DEFAULT_READER_SETTINGS, loadReaderSettings, saveReaderSettings } from './readerSettings';
 import type { ReaderIdentity, ReaderSettings, ReaderState, ReadRange } from './readerState';
-import { createTaskQueue } from './taskQueue';
 
 const STORE_NAME = 'reader';
 const DISCONNECTED_STATE = { batteryPercent: null, fault: null };

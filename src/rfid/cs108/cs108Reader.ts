@@ -1,8 +1,8 @@
 import EventEmitter from 'eventemitter3';
 
 import type { BleConnection, BleTransport } from '../../shared/services/bleTransport';
+import { createTaskQueue } from '../../shared/utils/taskQueue';
 import type { InventoryOptions, ReaderDriver, RfidReader, RfidReaderEvents } from '../rfidReader';
-import { createTaskQueue } from '../taskQueue';
 import { getBatteryPercent } from './battery';
 import { type CommandChannel, CommandTimeoutError, createCommandChannel } from './commandChannel';
 import {

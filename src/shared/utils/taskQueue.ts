@@ -1,4 +1,4 @@
-export type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+export type TaskQueue = <Result>(task: () => Result | Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one at a time in call order. A rejection reaches its caller and does not stop later tasks. */
 export function createTaskQueue(): TaskQueue {
