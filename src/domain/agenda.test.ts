@@ -1,0 +1,94 @@
+import { createEvent, createItem, createLine, createView } from '../../dev/testing/factories';
+import {
+  getDefaultScope,
+  getEventProgress,
+  getEventStatus,
+  listEventsInScope,
+  listEventsOnDay,
+  listUnreturnedGear,
+} from './agenda';
+import type { Event, ItemStatus, LineStage } from './records';
+
+const AFTER_EVENT_MS = Date.parse('2027-03-15T00:00Z');
+
+function createLocalEvent(id: string, start: string, end: string): Event {
+  return createEvent({ id, startAt: new Date(start).toISOString(), endAt: new Date(end).toISOString() });
+}
+
+it.each([
+  ['warehouse', ['mine', 'other']],
+  ['crew', ['mine']],
+  ['lead', ['mine']],
+] as const)('starts the role %s on the events %j', (role, expectedIds) => {
+  const view = createView({
+    events: [createEvent({ id: 'mine', crewIds: ['user-1'] }), createEvent({ id: 'other' })],
+  });
+  const events = listEventsInScope(view, getDefaultScope(role), 'user-1');
+  expect(events.map(({ id }) => id).sort()).toEqual(expectedIds);
+});
+
+it.each([
+  ['2027-03-12', []],
+  ['2027-03-13', ['until-midnight', 'overnight']],
+  ['2027-03-14', ['overnight']],
+  ['2027-03-15', []],
+])('lists the events that overlap %s by start time', (date, expectedIds) => {
+  const events = [
+    createLocalEvent('overnight', '2027-03-13T22:00', '2027-03-14T04:00'),
+    createLocalEvent('until-midnight', '2027-03-13T18:00', '2027-03-14T00:00'),
+  ];
+  expect(listEventsOnDay(events, date).map(({ id }) => id)).toEqual(expectedIds);
+});
+
+it.each([
+  ['planned', '18:59', 'planned'],
+  ['planned', '19:00', 'in_progress'],
+  ['in_progress', '12:00', 'in_progress'],
+  ['in_progress', '23:00', 'done'],
+  ['done', '20:00', 'done'],
+] as const)('shows a %s event at %s as %s', (status, time, expectedStatus) => {
+  expect(getEventStatus(createEvent({ status }), Date.parse(`2027-03-13T${time}Z`))).toBe(expectedStatus);
+});
+
+it.each<[Event['status'], LineStage[], string, number]>([
+  ['planned', [], 'pick', 0],
+  ['planned', ['pending', 'picked', 'loaded'], 'pick', 2],
+  ['planned', ['picked', 'loaded'], 'load', 1],
+  ['in_progress', ['pending', 'loaded'], 'load', 1],
+  ['in_progress', ['loaded', 'returned'], 'return', 1],
+  ['done', ['loaded', 'loaded'], 'return', 0],
+])('reports the progress of a %s event with lines %j', (status, stages, stage, doneCount) => {
+  const lines = stages.map((lineStage) => createLine({ stage: lineStage }));
+  expect(getEventProgress(lines, status)).toMatchObject({ stage, doneCount, totalCount: stages.length });
+});
+
+describe('listUnreturnedGear', () => {
+  function createLoadedView(status: ItemStatus) {
+    return createView({
+      events: [createEvent()],
+      items: [createItem({ status })],
+      lines: [createLine({ stage: 'loaded' })],
+    });
+  }
+
+  it('lists a finished event with a loaded line', () => {
+    expect(listUnreturnedGear(createLoadedView('out'), AFTER_EVENT_MS)).toEqual([
+      { event: createEvent(), itemCount: 1 },
+    ]);
+  });
+
+  it('omits an event that is still running', () => {
+    expect(listUnreturnedGear(createLoadedView('out'), Date.parse('2027-03-13T20:00Z'))).toEqual([]);
+  });
+
+  it.each(['lost', 'written_off'] as const)('does not count a %s item', (status) => {
+    expect(listUnreturnedGear(createLoadedView(status), AFTER_EVENT_MS)).toEqual([]);
+  });
+
+  it('drops the event once its last line is returned', () => {
+    const view = createLoadedView('out');
+    listUnreturnedGear(view, AFTER_EVENT_MS);
+    view.applyChanges({ saved: { lines: [createLine({ stage: 'returned' })] }, removedIds: {} });
+    expect(listUnreturnedGear(view, AFTER_EVENT_MS)).toEqual([]);
+  });
+});
