@@ -1,1 +1,4 @@
-export const clockTab = null;
+import { TimeClockScreen } from '../../features/timeClock/TimeClockScreen';
+import { Tab } from '../navigators';
+
+export const clockTab = <Tab.Screen name="Clock" component={TimeClockScreen} />;

@@ -1,1 +1,17 @@
-export const sync = {} as const;
+export const sync = {
+  synced: 'Synced',
+  offline: 'Offline',
+  notSynced: 'Not synced',
+  pendingUploads_one: '{{count, number}} pending upload',
+  pendingUploads_other: '{{count, number}} pending uploads',
+  needsAttention_one: '{{count, number}} needs attention',
+  needsAttention_other: '{{count, number}} need attention',
+  offlineTitle: 'You’re offline.',
+  unreachableTitle: 'Can’t reach the server.',
+  savedHere: 'Your work is saved here.',
+  storageTitle: 'Can’t save updates.',
+  storageMessage: 'Free up some space on this phone.',
+  expiredTitle: 'Your session has expired.',
+  expiredMessage: 'You can keep working.',
+  signIn: 'Sign in',
+} as const;

@@ -1,1 +1,41 @@
-export const timeClock = {} as const;
+export const timeClock = {
+  title: 'Time clock',
+  punchedInAt: 'Punched in at {{time}}',
+  punchedInSince: 'Punched in since {{time}}',
+  notPunchedIn: 'Not punched in',
+  totalToday: 'Total today',
+  action: { in: 'Punch in', out: 'Punch out' },
+  notDue: {
+    in: { title: 'You are already punched in', message: 'Punch out first to start a new shift.' },
+    out: { title: 'You are not punched in', message: 'Punch in first to start a shift.' },
+  },
+  punches: {
+    title: 'Today’s punches',
+    emptyTitle: 'No punches today',
+    emptyMessage: 'Punch in when you start work.',
+    type: { in: 'In', out: 'Out' },
+    locationSaved: 'Location saved',
+    noLocation: 'No location',
+    enteredLater: 'Entered later',
+  },
+  week: {
+    title: 'Hours by day',
+    current: 'This week',
+    dayOff: 'No hours',
+    openPair: '{{time}} – now',
+  },
+  latePunch: {
+    title: 'Forgot to punch out?',
+    staleMessage: 'You’ve been punched in for more than 12 hours.',
+    rowHint: 'Enter the time you really left',
+    enterTime: 'Enter time',
+    sheetTitle: 'When did you leave?',
+    shiftLength: 'A shift of {{duration}}',
+    day: { label: 'Day', earlier: 'One day earlier', later: 'One day later' },
+    hour: { label: 'Hour', earlier: 'One hour earlier', later: 'One hour later' },
+    minute: { label: 'Minutes', earlier: 'Five minutes earlier', later: 'Five minutes later' },
+    note: 'The office will see that this punch was entered later.',
+    save: 'Save punch out',
+    outOfRange: 'Choose a time between your punch in and now.',
+  },
+} as const;

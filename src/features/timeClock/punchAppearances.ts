@@ -1,0 +1,4 @@
+export const PUNCH_APPEARANCES = {
+  in: { tone: 'success', icon: 'login' },
+  out: { tone: 'warning', icon: 'logout' },
+} as const;
