@@ -2,13 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  getDefaultScope,
-  listEventsInScope,
-  listEventsOnDay,
-  listUnreturnedGear,
-  type AgendaScope,
-} from '../../domain/agenda';
+import { getDefaultScope, listEventsInScope, listEventsOnDay, type AgendaScope } from '../../domain/agenda';
+import { listEventsWithGearOut } from '../../domain/missingItems';
 import { Banner } from '../../shared/components/Banner';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { FilterChips } from '../../shared/components/FilterChips';
@@ -48,7 +43,7 @@ export function AgendaScreen(): ReactElement {
           listWeekDays(date).filter((day) => listEventsOnDay(eventsInScope, day).length > 0),
         ),
         companyEventCount: listEventsOnDay(view.getEvents(), date).length,
-        overdueEventCount: listUnreturnedGear(view, nowMs).length,
+        overdueEventCount: listEventsWithGearOut(view, nowMs).length,
       };
     },
     [scope, user.id, date, nowMs],

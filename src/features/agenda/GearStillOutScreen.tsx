@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listUnreturnedGear } from '../../domain/agenda';
+import { listEventsWithGearOut } from '../../domain/missingItems';
 import { CardList } from '../../shared/components/CardList';
 import { Chip } from '../../shared/components/Chip';
 import { EmptyState } from '../../shared/components/EmptyState';
@@ -22,7 +22,7 @@ export function GearStillOutScreen({ navigation }: RootScreenProps<'GearStillOut
   const { formatDate } = useFormat();
   const session = useSession();
   const nowMs = useServerNow();
-  const rows = useRecords((view) => listUnreturnedGear(view, nowMs), [nowMs]);
+  const rows = useRecords((view) => listEventsWithGearOut(view, nowMs), [nowMs]);
   const goBack = (): void => navigation.goBack();
 
   return (

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getEventProgress, getEventStatus } from '../../domain/agenda';
+import { getEventStatus } from '../../domain/agenda';
+import { countStages, getCurrentStage } from '../../domain/progress';
 import type { Event } from '../../domain/records';
 import { Button } from '../../shared/components/Button';
 import { Card } from '../../shared/components/Card';
@@ -22,11 +23,9 @@ interface MaterialCardProps {
 export function MaterialCard({ event, onOpenCheck }: MaterialCardProps): ReactElement {
   const { t } = useTranslation('agenda');
   const status = getEventStatus(event, useServerNow());
-  const { stage, totalCount, countsByStage } = useRecords(
-    (view) => getEventProgress(view.getEventLines(event.id), status),
-    [event.id, status],
-  );
-  const { pending, picked, loaded, returned } = countsByStage;
+  const lines = useRecords((view) => view.getEventLines(event.id), [event.id]);
+  const counts = countStages(lines);
+  const { pending, picked, loaded, returned } = counts;
 
   return (
     <Card>
@@ -36,7 +35,7 @@ export function MaterialCard({ event, onOpenCheck }: MaterialCardProps): ReactEl
         </Text>
         <EventStatusChip status={status} />
       </View>
-      {totalCount === 0 ? (
+      {lines.length === 0 ? (
         <Text color="textSecondary">{t('noMaterial')}</Text>
       ) : (
         <View style={styles.tiles}>
@@ -50,7 +49,11 @@ export function MaterialCard({ event, onOpenCheck }: MaterialCardProps): ReactEl
           <CountTile tone="info" count={returned} label={t('detail.returned')} />
         </View>
       )}
-      <Button icon="line-scan" label={t('detail.materialCheck')} onPress={() => onOpenCheck(stage)} />
+      <Button
+        icon="line-scan"
+        label={t('detail.materialCheck')}
+        onPress={() => onOpenCheck(getCurrentStage(counts))}
+      />
     </Card>
   );
 }
