@@ -11,6 +11,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from roadcase.enums import RejectionReason
 from roadcase.wire import WireModel
 
 RETRY_HEADERS = {"Retry-After": "1"}
@@ -32,6 +33,14 @@ class ApiError(Exception):
         self.code = code
         self.message = message
         self.headers = headers
+
+
+class OperationRejectedError(Exception):
+    """Rolls back one operation of a push. The other operations still apply."""
+
+    def __init__(self, reason: RejectionReason) -> None:
+        super().__init__(reason)
+        self.reason = reason
 
 
 def describe_errors(*status_codes: int) -> dict[int | str, dict[str, Any]]:

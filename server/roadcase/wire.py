@@ -31,7 +31,7 @@ class WireModel(BaseModel):
 
 
 def truncate_to_milliseconds(value: datetime) -> datetime:
-    return value.replace(microsecond=value.microsecond // 1000 * 1000)
+    return value.astimezone(UTC).replace(microsecond=value.microsecond // 1000 * 1000)
 
 
 def format_timestamp(value: datetime) -> str:
@@ -41,9 +41,13 @@ def format_timestamp(value: datetime) -> str:
 
 Timestamp = Annotated[
     AwareDatetime,
+    PlainSerializer(format_timestamp, when_used="json"),
+    WithJsonSchema({"type": "string", "format": "date-time"}),
+]
+TimestampInput = Annotated[
+    AwareDatetime,
     Field(ge=MIN_TIMESTAMP, lt=MAX_TIMESTAMP),
     AfterValidator(truncate_to_milliseconds),
-    PlainSerializer(format_timestamp, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
 Latitude = Annotated[float, Field(ge=-90, le=90)]

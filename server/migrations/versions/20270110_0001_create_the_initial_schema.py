@@ -86,6 +86,13 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_items_company_id_version"), "items", ["company_id", "version"], unique=False
     )
+    op.create_index(
+        "ix_items_merged",
+        "items",
+        ["company_id"],
+        unique=False,
+        postgresql_where=sa.text("merged_into_id IS NOT NULL"),
+    )
     op.create_table(
         "users",
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -362,6 +369,7 @@ def upgrade() -> None:
             name=op.f("fk_punches_user_id_company_id"),
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_punches")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_punches_id_company_id")),
     )
     op.create_index(op.f("ix_punches_company_id_at"), "punches", ["company_id", "at"], unique=False)
     op.create_index(
@@ -419,6 +427,7 @@ def upgrade() -> None:
             name=op.f("fk_maintenance_orders_opened_by_company_id"),
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_maintenance_orders")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_maintenance_orders_id_company_id")),
     )
     op.create_index(
         op.f("ix_maintenance_orders_company_id_version"),
@@ -521,7 +530,7 @@ def upgrade() -> None:
             ["users.id", "users.company_id"],
             name=op.f("fk_scan_events_user_id_company_id"),
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_scan_events")),
+        sa.PrimaryKeyConstraint("id", "company_id", name=op.f("pk_scan_events")),
     )
     op.create_index(
         op.f("ix_scan_events_event_id_item_id"),

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from roadcase.enums import EventStatus, LineStage
-from roadcase.wire import Timestamp, WireModel
+from roadcase.wire import Timestamp, TimestampInput, WireModel
 
 
 class Event(WireModel):
@@ -38,5 +38,5 @@ class PickLineInput(WireModel):
     event_id: UUID
     item_id: UUID
     stage: LineStage
-    updated_at: Timestamp
+    updated_at: TimestampInput
     replaces_item_id: UUID | None = None

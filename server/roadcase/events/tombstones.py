@@ -1,9 +1,45 @@
 """Archiving and restoring events."""
 
 from collections.abc import Collection
+from datetime import timedelta
 from uuid import UUID
 
-from roadcase.versioning import CompanyWrite
+from sqlalchemy import Engine, text
+from sqlmodel import Session
+
+from roadcase.versioning import CompanyWrite, begin_write
+
+# How long phones keep finished work. The server keeps everything.
+RETENTION_PERIOD = timedelta(days=60)
+ARCHIVE_LOCK_TIMEOUT_MS = 5000
+
+# A lost or written-off item no longer counts as out.
+IS_ARCHIVABLE = """
+    NOT is_archived AND NOT is_cancelled AND end_at < now() - :retention_period
+    AND NOT EXISTS (
+        SELECT FROM pick_lines JOIN items ON items.id = pick_lines.item_id
+        WHERE event_id = events.id AND stage = 'loaded'
+          AND items.status NOT IN ('lost', 'written_off')
+    )
+"""
+
+
+def archive_finished_events(engine: Engine) -> None:
+    """Archive every event that ended over RETENTION_PERIOD ago and has nothing still out."""
+    find_companies = text(f"SELECT DISTINCT company_id FROM events WHERE {IS_ARCHIVABLE}")
+    with engine.begin() as connection:
+        parameters = {"retention_period": RETENTION_PERIOD}
+        company_ids = connection.scalars(find_companies, parameters).all()
+    for company_id in company_ids:
+        with Session(engine) as session, session.begin():
+            write = begin_write(session, company_id, lock_timeout_ms=ARCHIVE_LOCK_TIMEOUT_MS)
+            write.execute_sql(
+                f"""
+                UPDATE events SET is_archived = true, version = :version
+                WHERE company_id = :company_id AND {IS_ARCHIVABLE}
+                """,
+                retention_period=RETENTION_PERIOD,
+            )
 
 
 def restore_events(write: CompanyWrite, event_ids: Collection[UUID]) -> None:

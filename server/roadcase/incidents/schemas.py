@@ -3,7 +3,7 @@ from uuid import UUID
 from pydantic import Field
 
 from roadcase.enums import IncidentCategory
-from roadcase.wire import Timestamp, TrimmedText, WireModel
+from roadcase.wire import Timestamp, TimestampInput, TrimmedText, WireModel
 
 MIN_DESCRIPTION_LENGTH = 10
 MAX_DESCRIPTION_LENGTH = 4000
@@ -33,6 +33,6 @@ class IncidentInput(WireModel):
         min_length=MIN_DESCRIPTION_LENGTH, max_length=MAX_DESCRIPTION_LENGTH
     )
     photo_ids: list[UUID] = Field(max_length=MAX_PHOTO_COUNT)
-    at: Timestamp
+    at: TimestampInput
     send_to_maintenance: bool
     never_returned: bool

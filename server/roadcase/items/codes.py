@@ -52,7 +52,8 @@ def record_item_codes(
         FROM items,
             LATERAL (VALUES ('qr'::code_type, qr_code), ('nfc', nfc_uid), ('rfid', rfid_epc))
             AS held (code_type, code)
-        WHERE items.id = ANY(:item_ids) AND company_id = :company_id AND held.code IS NOT NULL
+        WHERE items.id = ANY(:item_ids) AND company_id = :company_id
+          AND merged_into_id IS NULL AND held.code IS NOT NULL
           AND held.code NOT IN (
               SELECT code FROM item_codes WHERE item_id = items.id AND replaced_at IS NULL
           )

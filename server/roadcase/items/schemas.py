@@ -9,6 +9,7 @@ from roadcase.wire import (
     MAX_CODE_LENGTH,
     MAX_NAME_LENGTH,
     Timestamp,
+    TimestampInput,
     TrimmedText,
     WireModel,
 )
@@ -46,4 +47,4 @@ class CodeAssignmentInput(WireModel):
     item_id: UUID
     code_type: CodeType
     code: Code
-    at: Timestamp
+    at: TimestampInput

@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import model_validator
 
 from roadcase.enums import OrderResult, OrderStatus
-from roadcase.wire import Timestamp, WireModel
+from roadcase.wire import Timestamp, TimestampInput, WireModel
 
 
 class MaintenanceOrder(WireModel):
@@ -24,8 +24,8 @@ class MaintenanceOrderInput(WireModel):
     id: UUID
     item_id: UUID
     incident_id: UUID | None = None
-    opened_at: Timestamp
-    closed_at: Timestamp | None = None
+    opened_at: TimestampInput
+    closed_at: TimestampInput | None = None
     result: OrderResult | None = None
 
     @model_validator(mode="after")

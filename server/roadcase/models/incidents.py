@@ -58,6 +58,7 @@ class PhotoRow(SQLModel, table=True):
 class MaintenanceOrderRow(SyncedRow, table=True):
     __tablename__ = "maintenance_orders"
     __table_args__ = (
+        UniqueConstraint("id", "company_id"),
         build_company_reference("item_id", "items"),
         build_company_reference("incident_id", "incidents"),
         build_company_reference("opened_by", "users"),

@@ -17,6 +17,7 @@ class ItemRow(SyncedRow, table=True):
         build_company_reference("case_id", "items", is_deferred=True),
         build_company_reference("merged_into_id", "items"),
         Index(None, "company_id", "version"),
+        Index("ix_items_merged", "company_id", postgresql_where=text("merged_into_id IS NOT NULL")),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
@@ -30,6 +31,7 @@ class ItemRow(SyncedRow, table=True):
     is_case: bool = False
     status: ItemStatus = Field(default=ItemStatus.IN_STOCK, sa_type=build_enum_type(ItemStatus))
     status_changed_at: datetime | None = None
+    # Set on the second registration of a code. Every record refers to the first item instead.
     merged_into_id: UUID | None = None
 
 

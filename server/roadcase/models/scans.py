@@ -35,7 +35,7 @@ class ScanEventRow(SQLModel, table=True):
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
-    company_id: UUID
+    company_id: UUID = Field(primary_key=True)
     item_id: UUID
     event_id: UUID | None = None
     movement_id: UUID | None = None

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import Index
+from sqlalchemy import Index, UniqueConstraint
 from sqlmodel import Field
 
 from roadcase.enums import AttendanceStatus, PunchType
@@ -32,6 +32,7 @@ class AttendanceRow(SyncedRow, table=True):
 class PunchRow(SyncedRow, table=True):
     __tablename__ = "punches"
     __table_args__ = (
+        UniqueConstraint("id", "company_id"),
         build_company_reference("user_id", "users"),
         build_company_reference("event_id", "events"),
         Index(None, "user_id", "version"),

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from roadcase.enums import MovementStatus
-from roadcase.wire import MAX_NAME_LENGTH, Timestamp, TrimmedText, WireModel
+from roadcase.wire import MAX_NAME_LENGTH, Timestamp, TimestampInput, TrimmedText, WireModel
 
 
 class Movement(WireModel):
@@ -27,7 +27,7 @@ class MovementInput(WireModel):
     destination: TrimmedText = Field(max_length=MAX_NAME_LENGTH)
     expected_return: date
     item_ids: list[UUID] = Field(min_length=1)
-    created_at: Timestamp
+    created_at: TimestampInput
 
     @model_validator(mode="after")
     def check_reason_or_destination(self) -> Self:

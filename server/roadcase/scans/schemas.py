@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from roadcase.enums import ScanMethod, ScanStage
-from roadcase.wire import Timestamp, WireModel
+from roadcase.wire import TimestampInput, WireModel
 
 EVENT_STAGES = frozenset({ScanStage.PICK, ScanStage.LOAD, ScanStage.RETURN})
 MOVEMENT_STAGES = frozenset({ScanStage.ADHOC_OUT, ScanStage.ADHOC_IN})
@@ -17,7 +17,7 @@ class ScanEventInput(WireModel):
     movement_id: UUID | None = None
     stage: ScanStage
     method: ScanMethod
-    at: Timestamp
+    at: TimestampInput
 
     @model_validator(mode="after")
     def check_job_reference(self) -> Self:
@@ -31,4 +31,4 @@ class ScanEventInput(WireModel):
 class ScanReversalInput(WireModel):
     id: UUID
     scan_event_ids: list[UUID] = Field(min_length=1)
-    at: Timestamp
+    at: TimestampInput

@@ -1,15 +1,45 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-from roadcase.sync.schemas import PullResponse, PushRequest, PushResponse
+from fastapi import APIRouter, Query
 
-router = APIRouter(prefix="/sync", tags=["sync"])
+from roadcase.auth.dependencies import CurrentUser
+from roadcase.database import EngineDep, SessionDep
+from roadcase.errors import ApiError, describe_errors
+from roadcase.sync import live
+from roadcase.sync.pull import read_changes
+from roadcase.sync.push import apply_push
+from roadcase.sync.results import count_records
+from roadcase.sync.schemas import MAX_RECORD_COUNT, PullResponse, PushRequest, PushResponse
+
+# The largest integer that JavaScript represents exactly.
+MAX_VERSION = 2**53 - 1
+
+router = APIRouter(prefix="/sync", tags=["sync"], responses=describe_errors(401))
+router.include_router(live.router)
 
 
-@router.post("/push")
-def push_operations(body: PushRequest) -> PushResponse:
-    raise NotImplementedError
+@router.post("/push", responses=describe_errors(400, 413))
+def push_operations(body: PushRequest, user: CurrentUser, session: SessionDep) -> PushResponse:
+    """Applies the operations in order, each whole or not at all. A repeat changes nothing."""
+    if body.user_id != user.id:
+        raise ApiError(401, "user_mismatch", "userId does not match the token.")
+    record_count = sum(count_records(operation) for operation in body.operations)
+    if record_count > MAX_RECORD_COUNT:
+        message = f"The push has {record_count} records; the limit is {MAX_RECORD_COUNT}."
+        raise ApiError(413, "too_many_records", message)
+    return PushResponse(results=apply_push(session, user, body.device_id, body.operations))
 
 
 @router.get("/pull")
-def pull_changes(since: int = 0) -> PullResponse:
-    raise NotImplementedError
+def pull_changes(
+    user: CurrentUser,
+    engine: EngineDep,
+    since: Annotated[int, Query(ge=0, le=MAX_VERSION)] = 0,
+    is_full_sync: Annotated[bool, Query(alias="isFullSync")] = False,
+) -> PullResponse:
+    """Returns one page of the changes after the cursor `since`.
+
+    Set `isFullSync` on every page of a pull that began at zero, to skip records that finished
+    over 60 days ago.
+    """
+    return read_changes(engine, user, since, is_full_sync=is_full_sync or since == 0)

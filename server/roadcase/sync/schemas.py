@@ -20,7 +20,7 @@ MAX_RECORD_COUNT = 5000
 
 
 class Operation(WireModel):
-    """The records of one user action. They apply in field order, all or none."""
+    """The records of one user action. They apply all or none, in a fixed order of types."""
 
     id: UUID
     items: list[ItemInput] = Field(default_factory=list)
@@ -49,15 +49,16 @@ def validate_operation(
         operation: Operation = handler(value)
     except ValidationError:
         # Without an id no result can name the operation, so the request fails as a whole.
-        if not isinstance(value, dict) or not isinstance(value.get("id"), str):
+        operation_id = value.get("id") if isinstance(value, dict) else None
+        if not isinstance(operation_id, str) or not operation_id.isascii():
             raise
-        return InvalidOperation(value["id"])
+        return InvalidOperation(operation_id)
     return operation
 
 
 class PushRequest(WireModel):
     user_id: UUID
-    device_id: str = Field(min_length=1, max_length=MAX_NAME_LENGTH)
+    device_id: str = Field(min_length=1, max_length=MAX_NAME_LENGTH, pattern=r"^[^\x00]*$")
     operations: list[Annotated[Operation, WrapValidator(validate_operation)]] = Field(
         max_length=MAX_OPERATION_COUNT
     )

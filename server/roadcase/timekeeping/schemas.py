@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from roadcase.enums import AttendanceStatus, PunchType, Role
-from roadcase.wire import Latitude, Longitude, Timestamp, WireModel
+from roadcase.wire import Latitude, Longitude, Timestamp, TimestampInput, WireModel
 
 
 class CrewMember(WireModel):
@@ -25,7 +25,7 @@ class AttendanceInput(WireModel):
     event_id: UUID
     user_id: UUID
     status: AttendanceStatus
-    at: Timestamp
+    at: TimestampInput
 
 
 class Punch(WireModel):
@@ -43,7 +43,7 @@ class Punch(WireModel):
 class PunchInput(WireModel):
     id: UUID
     type: PunchType
-    at: Timestamp
+    at: TimestampInput
     lat: Latitude | None = None
     lng: Longitude | None = None
     event_id: UUID | None = None

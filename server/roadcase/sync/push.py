@@ -1,0 +1,102 @@
+"""Applies a push: one transaction, one savepoint for each operation."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from psycopg.errors import ForeignKeyViolation, UniqueViolation
+from sqlalchemy.exc import DataError, IntegrityError
+from sqlmodel import Session
+
+from roadcase.enums import RejectionReason
+from roadcase.errors import OperationRejectedError
+from roadcase.models import UserRow
+from roadcase.sync.operations import apply_operation
+from roadcase.sync.results import Outcome, build_results
+from roadcase.sync.schemas import InvalidOperation, Operation, RecordResult
+from roadcase.versioning import REQUEST_LOCK_TIMEOUT_MS, CompanyWrite, begin_write
+
+FIND_OUTCOMES = """
+    SELECT id, rejection_reason, stale_line_ids FROM operations
+    WHERE id = ANY(:operation_ids) AND company_id = :company_id
+"""
+
+INSERT_OUTCOME = """
+    INSERT INTO operations (
+        id, company_id, user_id, device_id, received_at, rejection_reason, stale_line_ids
+    )
+    VALUES (:id, :company_id, :user_id, :device_id, :now, :rejection_reason, :stale_line_ids)
+"""
+
+
+def find_outcomes(write: CompanyWrite, operations: Sequence[Operation]) -> dict[UUID, Outcome]:
+    operation_ids = [operation.id for operation in operations]
+    return {
+        row.id: Outcome(row.rejection_reason, row.stale_line_ids)
+        for row in write.execute_sql(FIND_OUTCOMES, operation_ids=operation_ids)
+    }
+
+
+def get_rejection_reason(error: IntegrityError | DataError) -> RejectionReason:
+    match error.orig:
+        case ForeignKeyViolation():
+            return RejectionReason.UNKNOWN_REFERENCE
+        case UniqueViolation(diag=diagnostic) if diagnostic.table_name == "item_codes":
+            return RejectionReason.CODE_IN_USE
+        case _:
+            return RejectionReason.INVALID_RECORD
+
+
+def apply_in_savepoint(
+    write: CompanyWrite, user: UserRow, device_id: str, operation: Operation
+) -> Outcome:
+    try:
+        with write.session.connection().begin_nested():
+            return Outcome(stale_line_ids=apply_operation(write, user, device_id, operation))
+    except OperationRejectedError as error:
+        return Outcome(error.reason)
+    except (IntegrityError, DataError) as error:
+        return Outcome(get_rejection_reason(error))
+
+
+def commit_operations(
+    session: Session, user: UserRow, device_id: str, operations: Sequence[Operation]
+) -> dict[UUID, Outcome]:
+    write = begin_write(session, user.company_id, lock_timeout_ms=REQUEST_LOCK_TIMEOUT_MS)
+    # Read under the lock, so that a retry that overtakes its original applies only once.
+    outcomes = find_outcomes(write, operations)
+    if all(operation.id in outcomes for operation in operations):
+        session.rollback()
+        return outcomes
+
+    for operation in operations:
+        if operation.id in outcomes:
+            continue
+        outcome = outcomes[operation.id] = apply_in_savepoint(write, user, device_id, operation)
+        write.execute_sql(
+            INSERT_OUTCOME,
+            id=operation.id,
+            user_id=user.id,
+            device_id=device_id,
+            rejection_reason=outcome.rejection_reason and outcome.rejection_reason.value,
+            stale_line_ids=outcome.stale_line_ids,
+        )
+    session.commit()
+    return outcomes
+
+
+def apply_push(
+    session: Session,
+    user: UserRow,
+    device_id: str,
+    operations: Sequence[Operation | InvalidOperation],
+) -> list[RecordResult]:
+    """Apply `operations` in order and commit. A repeated operation gets its stored outcome."""
+    valid_operations = [operation for operation in operations if isinstance(operation, Operation)]
+    outcomes = commit_operations(session, user, device_id, valid_operations)
+    results = []
+    for operation in operations:
+        if isinstance(operation, Operation):
+            results += build_results(operation, outcomes[operation.id])
+        else:
+            results += build_results(operation, Outcome(RejectionReason.INVALID_RECORD))
+    return results
