@@ -67,13 +67,13 @@ export function createMemoryAccounts(initialAccounts: MemoryAccount[], onRevoke:
     },
     verifyCode({ email, code }) {
       const account = findByEmail(email);
-      if (!account || !consumeCode(account, code)) throw new HttpError(401, 'invalid_credentials');
+      if (!account || !consumeCode(account, code)) throw new HttpError(401, 'invalid_code');
       return startSession(account);
     },
     changePassword(user, { newPassword, currentPassword, code }) {
       const account = getAccount(user.id);
       const isProven = currentPassword ? currentPassword === account.password : consumeCode(account, code);
-      if (!isProven) throw new HttpError(403, 'invalid_credentials');
+      if (!isProven) throw new HttpError(403, currentPassword ? 'wrong_password' : 'invalid_code');
       account.password = newPassword;
       revokeTokens(user.id);
       return startSession(account);

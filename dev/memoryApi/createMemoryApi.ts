@@ -7,6 +7,7 @@ import { createFlag } from '../fakes/flag';
 import { gateServerConnection } from '../fakes/networkGate';
 import { createMemoryAccounts, type MemoryAccount, type MemoryAccounts } from './accounts';
 import { createAdapter, HttpError, type MemoryRequest } from './http';
+import { getItemHistory } from './itemHistory';
 import { createLiveSockets } from './liveSockets';
 import { createPushHandler, type PushHandler } from './pushHandler';
 import { createVersionedRecords } from './versionedRecords';
@@ -78,6 +79,8 @@ export function createMemoryApi(options: MemoryApiOptions): MemoryApi {
     if (path === '/sync/push') return push.handlePush(user, body as PushRequest);
     if (path === '/auth/password') return accounts.changePassword(user, body as PasswordChange);
     if (path === '/photos') return storePhoto(body as FormData);
+    const historyItemId = /^\/items\/(.+)\/history$/.exec(path)?.[1];
+    if (historyItemId) return getItemHistory(records.view, push.operations, historyItemId);
     const photo = photos.get(path.replace('/photos/', ''));
     if (photo) return photo;
     throw new HttpError(404, 'not_found');

@@ -1,6 +1,6 @@
 import type { KeyValueStore, SyncServices } from '../shared/services/types';
 import { processInBatches } from './batches';
-import { createTaskQueue } from './taskQueue';
+import { createTaskQueue } from '../shared/utils/taskQueue';
 
 const MAX_KEYS_PER_CALL = 500;
 

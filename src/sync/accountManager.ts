@@ -4,7 +4,7 @@ import { createSignInApi } from '../shared/api/signInApi';
 import type { PasswordChange, SessionResponse } from '../shared/api/types';
 import type { SyncServices } from '../shared/services/types';
 import { openDeviceAccounts, type WaitingUploads } from '../store/deviceAccounts';
-import { createTaskQueue } from '../store/taskQueue';
+import { createTaskQueue } from '../shared/utils/taskQueue';
 import { createSession } from './createSession';
 import type { Session } from './session';
 

@@ -5,7 +5,7 @@ import { createOperations } from '../domain/operations';
 import { createApiClient } from '../shared/api/apiClient';
 import type { SessionResponse, User } from '../shared/api/types';
 import type { SyncServices } from '../shared/services/types';
-import { createTaskQueue } from '../store/taskQueue';
+import { createTaskQueue } from '../shared/utils/taskQueue';
 import { removeAttentionEntry } from '../store/uploads';
 import { commitOperations, openUserStore, type ViewState } from '../store/userStore';
 import { getPhotoUri } from './photoUploads';
@@ -86,6 +86,7 @@ export async function createSession(services: SyncServices, options: SessionOpti
       await Promise.all(photoIds.map((photoId) => services.photos.deletePhoto(photoId)));
     },
     getPhotoUri: (photoId) => getPhotoUri({ api, photos: services.photos }, photoId),
+    getItemHistory: (itemId, cursor) => api.getItemHistory(itemId, cursor),
     changePassword: (change) => api.changePassword(change),
     renew(credentials) {
       token = credentials.token;

@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { ActionContext, ActionPlan } from '../domain/action';
 import type { RecordView } from '../domain/recordView';
-import type { PasswordChange, SessionResponse, User } from '../shared/api/types';
+import type { HistoryPage, PasswordChange, SessionResponse, User } from '../shared/api/types';
 import type { StoredValues, ValueWrite } from '../store/storedValues';
 import type { ViewState } from '../store/userStore';
 import type { SyncStatus } from './syncStatus';
@@ -35,6 +35,7 @@ export interface Session {
   dismissAttentionEntry: (id: string) => Promise<void>;
 
   getPhotoUri: (photoId: string) => Promise<string>;
+  getItemHistory: (itemId: string, cursor?: string) => Promise<HistoryPage>;
   changePassword: (change: PasswordChange) => Promise<SessionResponse>;
 
   /** Takes a new token for the same user and resumes the sync. */

@@ -2,7 +2,14 @@ import type { PhotoFormPart } from '../services/deviceTypes';
 import type { ServerConnection, SocketConnection } from '../services/types';
 import { hasStatus, HTTP_STATUS } from './ApiError';
 import { sendRequest, type ApiRequest } from './sendRequest';
-import type { PasswordChange, PullResponse, PushRequest, PushResponse, SessionResponse } from './types';
+import type {
+  HistoryPage,
+  PasswordChange,
+  PullResponse,
+  PushRequest,
+  PushResponse,
+  SessionResponse,
+} from './types';
 
 /** A timeout covers the whole transfer, so these let the largest body pass a slow mobile link. */
 const SYNC_TIMEOUT_MS = 60_000;
@@ -22,6 +29,7 @@ export interface ApiClient {
   openLiveSocket(handlers: LiveHandlers): Pick<SocketConnection, 'close'>;
   uploadPhoto(photoId: string, incidentId: string, file: PhotoFormPart): Promise<void>;
   downloadPhoto(photoId: string): Promise<Uint8Array>;
+  getItemHistory(itemId: string, cursor?: string): Promise<HistoryPage>;
   changePassword(change: PasswordChange): Promise<SessionResponse>;
 }
 
@@ -117,6 +125,13 @@ export function createApiClient(
           timeout: PHOTO_TIMEOUT_MS,
         }),
       ),
+    getItemHistory: (itemId, cursor) =>
+      sendWithToken<HistoryPage>({
+        method: 'GET',
+        url: `/items/${itemId}/history`,
+        params: { cursor },
+        requiredField: 'entries',
+      }),
     changePassword: (data) =>
       sendWithToken<SessionResponse>({ method: 'POST', url: '/auth/password', data, requiredField: 'token' }),
   };

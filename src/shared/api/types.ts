@@ -12,3 +12,5 @@ export type PushResponse = Schemas['PushResponse'];
 export type WireOperation = Schemas['Operation'];
 export type RecordResult = Schemas['RecordResult'];
 export type RejectionReason = Schemas['RejectionReason'];
+export type HistoryPage = Schemas['HistoryPage'];
+export type HistoryEntry = Schemas['HistoryEntry'];
