@@ -139,7 +139,7 @@ describe('runAction', () => {
 
 describe('stored values', () => {
   const punchIn = () => ({
-    records: { punches: [{ id: 'punch-1', type: 'in' as const, at: START_TIME }] },
+    records: { punches: [{ id: 'punch-1', type: 'in' as const, at: START_TIME, isEnteredLater: false }] },
     result: null,
   });
 
