@@ -1,1 +1,4 @@
-export const notices = {} as const;
+export const notices = {
+  openEvent: 'Opens the event',
+  dismiss: 'Dismiss notice',
+} as const;

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '../../shared/components/IconTile';
+import { LinkButton } from '../../shared/components/LinkButton';
+import { ListRow } from '../../shared/components/ListRow';
+import { RowGroup } from '../../shared/components/RowGroup';
+import { SectionHeader } from '../../shared/components/SectionHeader';
+import { useNow } from '../../shared/hooks/useNow';
+import { useFormat } from '../../shared/i18n/useFormat';
+import { useSyncStatus } from '../../sync/hooks';
+import { useSession } from '../../sync/SessionContext';
+
+export function SyncSection(): ReactElement {
+  const { t } = useTranslation('settings');
+  const navigation = useNavigation();
+  const format = useFormat();
+  const nowMs = useNow();
+  const session = useSession();
+  const { pendingUploadCount, attentionEntries, isSyncing, isOnline, lastSyncAtMs, failure } = useSyncStatus(
+    (status) => status,
+  );
+  const hasPendingUploads = pendingUploadCount > 0;
+  const needsAttention = attentionEntries.length > 0;
+
+  const lastSyncText =
+    lastSyncAtMs === null
+      ? t('sync.never')
+      : t('sync.lastSync', { time: format.formatRecent(lastSyncAtMs, nowMs) });
+  // The offline banner already explains a failure while there is no connection.
+  const failureText = failure && isOnline ? `\n${t(`sync.failure.${failure}`)}` : '';
+
+  return (
+    <>
+      <SectionHeader
+        title={t('sections.sync')}
+        right={
+          <LinkButton
+            icon="sync"
+            label={t(isSyncing ? 'sync.syncing' : 'sync.syncNow')}
+            onPress={() => session.syncNow()}
+          />
+        }
+      />
+      <RowGroup>
+        <ListRow
+          title={hasPendingUploads ? t('sync.pending', { count: pendingUploadCount }) : t('sync.noPending')}
+          subtitle={lastSyncText + failureText}
+          subtitleLines={0}
+          left={
+            hasPendingUploads ? (
+              <IconTile icon="cloud-upload-outline" tone="warning" />
+            ) : (
+              <IconTile icon="cloud-check-outline" tone="success" />
+            )
+          }
+        />
+        <ListRow
+          title={t('attention.title')}
+          subtitle={
+            needsAttention ? t('attention.summary', { count: attentionEntries.length }) : t('attention.none')
+          }
+          left={<IconTile icon="alert-outline" tone={needsAttention ? 'danger' : 'neutral'} />}
+          hasChevron
+          onPress={() => navigation.navigate('NeedsAttention')}
+        />
+      </RowGroup>
+    </>
+  );
+}
