@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { createPreviewRoot } from './preview/createPreviewRoot';
+
+registerRootComponent(createPreviewRoot());

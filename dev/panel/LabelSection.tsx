@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { Item } from '../../src/domain/records';
+import type { RecordView } from '../../src/domain/recordView';
+import { useFlag } from '../preview/useFlag';
+import { PanelButton, PanelInput, PanelNote, PanelRow, PanelSection, type SectionProps } from './panelParts';
+
+const MAX_ROW_COUNT = 150;
+const UNKNOWN_QR_CODE = 'NEW0001';
+const UNKNOWN_NFC_UID = '04FFEEDDCCBBAA';
+
+/** A query searches the whole catalogue, so that an item outside the open event can be presented. */
+function listItems(view: RecordView, eventId: string | null, query: string): Item[] {
+  const items =
+    eventId && !query
+      ? view.getEventLines(eventId).flatMap(({ itemId }) => view.getItem(itemId) ?? [])
+      : view.getItems();
+  return items
+    .filter(({ name, qrCode }) => `${name} ${qrCode ?? ''}`.toLowerCase().includes(query.toLowerCase()))
+    .sort((first, second) => first.name.localeCompare(second.name))
+    .slice(0, MAX_ROW_COUNT);
+}
+
+export function LabelSection({ controls }: SectionProps): ReactElement | null {
+  const { camera, nfc } = controls;
+  const { session, openEventId } = useStore(controls.app);
+  const isCameraActive = useFlag(camera.isActive);
+  const isNfcReading = useFlag(nfc.isReading);
+  const [text, setText] = useState('');
+  if (!session) return null;
+
+  const renderQrButton = (label: string, code: string): ReactElement => (
+    <PanelButton
+      label={label}
+      isDisabled={!isCameraActive || !code}
+      onPress={() => camera.presentCode(code)}
+    />
+  );
+  const renderNfcButton = (label: string, uid: string): ReactElement => (
+    <PanelButton label={label} isDisabled={!isNfcReading || !uid} onPress={() => nfc.tapTag(uid)} />
+  );
+
+  return (
+    <PanelSection
+      title={`Labels: ${(openEventId && session.view.getEvent(openEventId)?.name) ?? 'catalogue'}`}
+    >
+      <PanelNote>Open Camera or NFC in the app, then press a code to present it.</PanelNote>
+      <PanelInput placeholder="Search the catalogue, or type any code" value={text} onChangeText={setText} />
+      <PanelRow>
+        {renderQrButton('Text as QR', text)}
+        {renderNfcButton('Text as NFC', text)}
+        {renderQrButton('Unknown QR', UNKNOWN_QR_CODE)}
+        {renderNfcButton('Unknown NFC', UNKNOWN_NFC_UID)}
+      </PanelRow>
+      <ScrollView nestedScrollEnabled style={{ maxHeight: 260 }} contentContainerStyle={{ gap: 4 }}>
+        {listItems(session.view, openEventId, text.trim()).map(({ id, name, qrCode, nfcUid }) => (
+          <PanelRow key={id} label={name}>
+            {nfcUid && renderNfcButton('NFC', nfcUid)}
+            {qrCode && renderQrButton(qrCode, qrCode)}
+          </PanelRow>
+        ))}
+      </ScrollView>
+    </PanelSection>
+  );
+}
