@@ -1,0 +1,56 @@
+from datetime import datetime
+
+from sqlalchemy import text
+
+from roadcase.backoffice.companies import CompanyScope
+from roadcase.backoffice.events import find_event_id
+from roadcase.backoffice.tables.writer import ExportTable
+
+HEADERS = ("reason", "name", "category", "code", "event", "job", "due", "last_seen", "last_seen_by")
+SELECT_MISSING_ITEMS = text("""
+    WITH unreturned AS (
+        SELECT item_id, events.id AS event_id, events.reference, events.name AS job,
+               (events.end_at AT TIME ZONE :time_zone)::date AS due,
+               events.end_at <= :now OR events.status = 'done' AS is_overdue
+        FROM pick_lines JOIN events ON events.id = event_id
+        WHERE events.company_id = :company_id AND stage = 'loaded' AND NOT is_removed
+        UNION ALL
+        SELECT item_id, NULL, NULL, coalesce(nullif(destination, ''), reason),
+               expected_return, expected_return < :today
+        FROM movement_items JOIN movements ON movements.id = movement_id
+        WHERE movements.company_id = :company_id AND returned_at IS NULL
+    )
+    SELECT CASE WHEN items.status = 'lost' THEN 'lost'
+                WHEN unreturned.event_id IS NULL THEN 'overdue dispatch'
+                ELSE 'not returned' END,
+           items.name, category, coalesce(qr_code, nfc_uid, rfid_epc) AS code,
+           reference, job, due, last_scan.at, last_scan.user_name
+    FROM items
+    LEFT JOIN unreturned ON unreturned.item_id = items.id
+    LEFT JOIN LATERAL (
+        SELECT at, users.name AS user_name
+        FROM scan_events JOIN users ON users.id = user_id
+        WHERE scan_events.item_id = items.id AND reversal_id IS NULL
+        ORDER BY at DESC LIMIT 1
+    ) AS last_scan ON true
+    WHERE items.company_id = :company_id AND merged_into_id IS NULL
+      AND items.status <> 'written_off'
+      AND CASE WHEN CAST(:event_id AS uuid) IS NULL THEN is_overdue OR items.status = 'lost'
+               ELSE unreturned.event_id = :event_id END
+    ORDER BY due, job, items.name, code
+""")
+
+
+def export_missing_items(
+    scope: CompanyScope, now: datetime, event_reference: str | None = None
+) -> ExportTable:
+    """List lost and overdue items, or everything that is still out on one event."""
+    parameters = {
+        "company_id": scope.company_id,
+        "time_zone": scope.time_zone.key,
+        "now": now,
+        "today": now.astimezone(scope.time_zone).date(),
+        "event_id": find_event_id(scope, event_reference),
+    }
+    rows = scope.session.connection().execute(SELECT_MISSING_ITEMS, parameters).all()
+    return ExportTable(HEADERS, rows)

@@ -1,0 +1,5 @@
+import sys
+
+from roadcase.cli.main import main
+
+sys.exit(main())
