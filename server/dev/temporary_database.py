@@ -1,6 +1,5 @@
 """Migrated throwaway databases for tests, benchmarks and development tools."""
 
-import os
 import secrets
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -8,10 +7,14 @@ from pathlib import Path
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import NullPool, create_engine, make_url, text
+
+from dev.database_server import (
+    connect_with_autocommit,
+    create_database_if_missing,
+    read_database_url,
+)
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parents[1] / "alembic.ini"
-DEFAULT_SERVER_URL = "postgresql:///postgres"
 
 
 def build_alembic_config(database_url: str) -> Config:
@@ -25,18 +28,13 @@ def migrate_database(database_url: str) -> None:
 @contextmanager
 def create_temporary_database(*, is_migrated: bool = True) -> Iterator[str]:
     """Yield the URL of a new database on the server of DATABASE_URL, and drop only that one."""
-    server_url = make_url(os.environ.get("DATABASE_URL", DEFAULT_SERVER_URL))
-    name = f"roadcase_test_{secrets.token_hex(6)}"
-    database_url = server_url.set(database=name).render_as_string(hide_password=False)
-    server = create_engine(
-        server_url.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool
-    )
-    with server.connect() as connection:
-        connection.execute(text(f"CREATE DATABASE {name}"))
+    url = read_database_url().set(database=f"roadcase_test_{secrets.token_hex(6)}")
+    database_url = url.render_as_string(hide_password=False)
+    create_database_if_missing(url)
     try:
         if is_migrated:
             migrate_database(database_url)
         yield database_url
     finally:
-        with server.connect() as connection:
-            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+        with connect_with_autocommit(url.set(database="postgres")) as connection:
+            connection.exec_driver_sql(f"DROP DATABASE {url.database} WITH (FORCE)")

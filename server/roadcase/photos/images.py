@@ -4,7 +4,7 @@ import io
 import threading
 from typing import BinaryIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from roadcase.errors import ApiError
 
@@ -29,17 +29,21 @@ def convert_to_jpeg(source: BinaryIO) -> bytes:
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise too_many_pixels
             image.thumbnail((MAX_STORED_EDGE_PIXELS, MAX_STORED_EDGE_PIXELS))
-            pixels = ImageOps.exif_transpose(image).convert("RGBA")
+            orientation = image.getexif().get(ExifTags.Base.Orientation)
+            pixels = image.convert("RGBA")
     except Image.DecompressionBombError as error:
         raise too_many_pixels from error
     # Pillow's decoders report a malformed file with any of these types.
-    except (OSError, SyntaxError, ValueError) as error:
+    except (IndexError, OSError, SyntaxError, ValueError) as error:
         message = "file is not a complete JPEG, PNG or WebP image."
         raise ApiError(422, "invalid_image", message) from error
 
     # A new image inherits no EXIF, XMP or comment from the source.
     flattened = Image.new("RGB", pixels.size, "white")
     flattened.paste(pixels, mask=pixels)
+    # Transposing the source would serialise all of its EXIF, which fails if any tag is corrupt.
+    if isinstance(orientation, int):
+        flattened.getexif()[ExifTags.Base.Orientation] = orientation
     output = io.BytesIO()
-    flattened.save(output, "JPEG", quality=JPEG_QUALITY)
+    ImageOps.exif_transpose(flattened).save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
