@@ -25,7 +25,7 @@ export function FeedbackToast({ scanFeedback }: { scanFeedback: ScanFeedbackStat
   return (
     <View style={styles.overlay}>
       <ToastView
-        tone={CUE_TONES[feedback.cue]}
+        tone={feedback.tone ?? CUE_TONES[feedback.cue]}
         title={feedback.title}
         detail={feedback.detail}
         actions={actions}

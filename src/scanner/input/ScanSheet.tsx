@@ -35,7 +35,7 @@ export function ScanSheet({ isVisible, ...contentProps }: ScanSheetProps): React
   );
 }
 
-function SingleCodeScanner({ isVisible, title, onRead, onClose }: ScanSheetProps): ReactElement {
+export function SingleCodeScanner({ isVisible, title, onRead, onClose }: ScanSheetProps): ReactElement {
   const { t } = useTranslation('scanner');
   const scanFeedback = useScanFeedback();
   const playCue = useScanCue();

@@ -4,12 +4,15 @@ import { AccessibilityInfo } from 'react-native';
 import type { LabelledAction } from '../../shared/components/LinkButton';
 import type { ScanCue } from '../../shared/services/deviceTypes';
 import { useServices } from '../../shared/services/ServicesContext';
+import type { Tone } from '../../shared/theme/colors';
 import { useScanCue } from './useScanCue';
 
 export const FEEDBACK_DURATION_MS = 7_000;
 
 export interface ScanFeedback {
   cue: ScanCue;
+  /** Replaces the colour of `cue`, for an accepted read with a warning. */
+  tone?: Tone;
   title: string;
   detail?: string;
   /** Pressing an action clears the feedback first. */
