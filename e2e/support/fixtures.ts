@@ -44,7 +44,7 @@ export const test = base.extend<Fixtures>({
   server: ({ request }, provide) => provide(createTestServer(request)),
   company: async ({ server, companySpec }, provide) =>
     provide(await (companySpec === 'demo' ? server.createDemoCompany() : server.createCompany(companySpec))),
-  // Playwright reads a fixture's dependencies from this destructuring pattern.
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   pageErrors: async ({}, provide) => {
     const pageErrors: Error[] = [];
     await provide(pageErrors);

@@ -18,9 +18,7 @@ export function SyncSection(): ReactElement {
   const format = useFormat();
   const nowMs = useNow();
   const session = useSession();
-  const { pendingUploadCount, attentionEntries, isSyncing, isOnline, lastSyncAtMs, failure } = useSyncStatus(
-    (status) => status,
-  );
+  const { pendingUploadCount, attentionEntries, isSyncing, lastSyncAtMs } = useSyncStatus((status) => status);
   const hasPendingUploads = pendingUploadCount > 0;
   const needsAttention = attentionEntries.length > 0;
 
@@ -28,8 +26,6 @@ export function SyncSection(): ReactElement {
     lastSyncAtMs === null
       ? t('sync.never')
       : t('sync.lastSync', { time: format.formatRecent(lastSyncAtMs, nowMs) });
-  // The offline banner already explains a failure while there is no connection.
-  const failureText = failure && isOnline ? `\n${t(`sync.failure.${failure}`)}` : '';
 
   return (
     <>
@@ -46,8 +42,7 @@ export function SyncSection(): ReactElement {
       <RowGroup>
         <ListRow
           title={hasPendingUploads ? t('sync.pending', { count: pendingUploadCount }) : t('sync.noPending')}
-          subtitle={lastSyncText + failureText}
-          subtitleLines={0}
+          subtitle={lastSyncText}
           left={
             hasPendingUploads ? (
               <IconTile icon="cloud-upload-outline" tone="warning" />

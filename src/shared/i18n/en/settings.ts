@@ -10,11 +10,6 @@ export const settings = {
     never: 'Not synced yet',
     syncing: 'Syncing…',
     syncNow: 'Sync now',
-    failure: {
-      network: 'Can’t reach the server. Roadcase keeps trying.',
-      server: 'The server had a problem. Roadcase keeps trying.',
-      storage: 'Couldn’t save on this phone. Free up some space.',
-    },
   },
   reader: {
     title: 'RFID reader',
