@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AccountSection } from './AccountSection';
 import { LabelSection } from './LabelSection';
 import { NoticeSection } from './NoticeSection';
 import type { SectionProps } from './panelParts';
@@ -8,6 +9,7 @@ import { PhoneSection } from './PhoneSection';
 export function DevPanel({ controls }: SectionProps): ReactElement {
   return (
     <>
+      <AccountSection controls={controls} />
       <LabelSection controls={controls} />
       <PhoneSection controls={controls} />
       <NoticeSection controls={controls} />
