@@ -11,6 +11,17 @@ from roadcase.models import CompanyRow, EventCrewRow, EventRow, ItemRow, PickLin
 from roadcase.versioning import begin_write
 
 
+def add_items(write, item_count):
+    """Add items without codes inside `write`, so that they share one version."""
+    items = [
+        ItemRow(company_id=write.company_id, version=write.version, name="Cable", category="Power")
+        for _ in range(item_count)
+    ]
+    write.session.add_all(items)
+    write.session.flush()
+    return items
+
+
 class CompanyFactory:
     """Creates a company and commits rows to it, as the back office does."""
 

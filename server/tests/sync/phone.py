@@ -33,6 +33,12 @@ class Phone:
         response = self.client.get("/sync/pull", params=parameters, headers=self.headers)
         return response.raise_for_status().json()
 
+    def pull_pages(self):
+        pages = [self.pull_page()]
+        while pages[-1]["hasMore"]:
+            pages.append(self.pull_page(pages[-1]["cursor"], isFullSync=True))
+        return pages
+
     def pull_record(self, list_name, row):
         return {record["id"]: record for record in self.pull_page()[list_name]}[get_id(row)]
 

@@ -3,6 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from fastapi.testclient import TestClient
 
+from dev.waiting import wait_until
 from roadcase.events.tombstones import archive_finished_events
 from roadcase.main import create_app
 from tests.sync.records import (
@@ -14,7 +15,6 @@ from tests.sync.records import (
     build_scan,
     format_time,
 )
-from tests.waiting import wait_until
 
 EXPIRED_TIME = format_time(days=-61)
 EXPIRING_LISTS = ("movements", "orders", "incidents", "punches")
