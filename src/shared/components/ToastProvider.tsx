@@ -1,4 +1,4 @@
-import { useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
@@ -12,10 +12,12 @@ const BOTTOM_OFFSET = 92;
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [current, setCurrent] = useState<{ toast: Toast; key: number } | null>(null);
+  const toastCountRef = useRef(0);
 
   const showToast = useCallback((toast: Toast) => {
     // A new key remounts the snackbar, which restarts its timer.
-    setCurrent((previous) => ({ toast, key: (previous?.key ?? 0) + 1 }));
+    toastCountRef.current += 1;
+    setCurrent({ toast, key: toastCountRef.current });
     AccessibilityInfo.announceForAccessibility([toast.title, toast.detail].filter(Boolean).join('. '));
   }, []);
 

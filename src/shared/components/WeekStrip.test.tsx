@@ -1,0 +1,26 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { pressControl } from '../../../dev/testing/interactions';
+import { UiWrapper } from '../../../dev/testing/UiWrapper';
+import { WeekStrip } from './WeekStrip';
+
+const TODAY = '2027-03-10';
+
+function renderStrip(selectedDate: string) {
+  const onSelect = jest.fn();
+  render(<WeekStrip selectedDate={selectedDate} today={TODAY} minDate={TODAY} onSelect={onSelect} />, {
+    wrapper: UiWrapper,
+  });
+  return onSelect;
+}
+
+it('disables the days before minDate', async () => {
+  renderStrip(TODAY);
+  expect(await screen.findAllByRole('tab', { disabled: true })).toHaveLength(3);
+});
+
+it('stops at minDate when it moves back a week', async () => {
+  const onSelect = renderStrip('2027-03-15');
+  await pressControl('Previous week');
+  expect(onSelect).toHaveBeenCalledWith(TODAY);
+});
