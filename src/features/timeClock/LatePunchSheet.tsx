@@ -62,6 +62,7 @@ export function LatePunchSheet({ openPair, nowMs, onClose }: LatePunchSheetProps
     return (
       <IconButton
         icon={icon}
+        variant="filled"
         accessibilityLabel={label}
         isDisabled={isDisabled}
         onPress={() => setTimeMs(time.getTime())}

@@ -11,7 +11,10 @@ import { SectionHeader } from '../../shared/components/SectionHeader';
 import { Text } from '../../shared/components/Text';
 import { useFormat } from '../../shared/i18n/useFormat';
 import { spacing } from '../../shared/theme/tokens';
-import { listWeekDays } from '../../shared/utils/dates';
+import { listWeekDays, toDateKey } from '../../shared/utils/dates';
+
+/** The phone keeps 60 days of punches, so an earlier week would show too few hours. */
+const MIN_WEEK_OFFSET = -7;
 
 export function WeekHours({ pairs, nowMs }: { pairs: PunchPair[]; nowMs: number }): ReactElement {
   const { t } = useTranslation(['timeClock', 'common']);
@@ -19,7 +22,10 @@ export function WeekHours({ pairs, nowMs }: { pairs: PunchPair[]; nowMs: number 
   const [weekOffset, setWeekOffset] = useState(0);
   const dates = listWeekDays(addWeeks(nowMs, weekOffset));
   const pairsByDay = groupPairsByStartDay(pairs);
-  const days = dates.map((date) => ({ date, dayPairs: pairsByDay.get(date) ?? [] }));
+  const today = toDateKey(nowMs);
+  const days = dates
+    .filter((date) => date <= today)
+    .map((date) => ({ date, dayPairs: pairsByDay.get(date) ?? [] }));
   const dateRange = [...dates.slice(0, 1), ...dates.slice(-1)].map(formatDate).join(' – ');
 
   function describePair({ punchIn, punchOut }: PunchPair): string {
@@ -36,6 +42,7 @@ export function WeekHours({ pairs, nowMs }: { pairs: PunchPair[]; nowMs: number 
           <IconButton
             icon="chevron-left"
             accessibilityLabel={t('common:week.previous')}
+            isDisabled={weekOffset === MIN_WEEK_OFFSET}
             onPress={() => setWeekOffset(weekOffset - 1)}
           />
           <View accessible aria-live="polite" style={styles.weekTotal}>
@@ -71,6 +78,11 @@ export function WeekHours({ pairs, nowMs }: { pairs: PunchPair[]; nowMs: number 
           />
         ))}
       </RowGroup>
+      {weekOffset === MIN_WEEK_OFFSET && (
+        <Text variant="secondary" isCentered>
+          {t('week.olderWeeks')}
+        </Text>
+      )}
     </>
   );
 }

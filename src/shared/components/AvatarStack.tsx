@@ -7,7 +7,7 @@ import { Avatar } from './Avatar';
 import { Text } from './Text';
 
 const MAX_AVATAR_COUNT = 3;
-const AVATAR_SIZE = 28;
+const AVATAR_SIZE = 30;
 
 export function AvatarStack({ names }: { names: readonly string[] }): ReactElement {
   const styles = useStyles();
@@ -26,5 +26,5 @@ export function AvatarStack({ names }: { names: readonly string[] }): ReactEleme
 
 const useStyles = createStyles(({ colors }) => ({
   stack: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.xs },
-  ring: { marginLeft: -5, padding: 1, borderRadius: radius.pill, backgroundColor: colors.card },
+  ring: { marginLeft: -spacing.xs, padding: 1, borderRadius: radius.pill, backgroundColor: colors.card },
 }));

@@ -10,7 +10,7 @@ interface IconButtonProps {
   icon: IconName;
   accessibilityLabel: string;
   onPress: PressHandler;
-  variant?: 'plain' | 'onBrand';
+  variant?: 'plain' | 'filled' | 'onBrand';
   isSelected?: boolean;
   isDisabled?: boolean;
 }
@@ -24,15 +24,14 @@ export function IconButton({
   isDisabled,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
-  const isOnBrand = variant === 'onBrand';
-  const unselectedColor = isOnBrand ? 'onBrand' : 'text';
+  const unselectedColor = variant === 'onBrand' ? 'onBrand' : 'text';
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, isOnBrand && styles.onBrand, isSelected && styles.selected]}
+      style={[styles.button, variant !== 'plain' && styles[variant], isSelected && styles.selected]}
     >
       <Icon name={icon} size={24} color={isSelected ? 'success' : unselectedColor} />
     </Touchable>
@@ -47,6 +46,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  filled: { backgroundColor: colors.tile },
   onBrand: { backgroundColor: colors.brandScrim },
   selected: { backgroundColor: colors.tints.success },
 }));

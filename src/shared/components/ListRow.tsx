@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { useAsyncPress, type PressHandler } from '../hooks/useAsyncPress';
@@ -8,10 +8,13 @@ import { Icon } from './Icon';
 import { LinkButton, type LabelledAction } from './LinkButton';
 import { Text } from './Text';
 
+/** In a narrower window, measured in points of scaled text, the action moves beneath the text. */
+const MIN_INLINE_ACTION_WIDTH = 350;
+
 export interface RowContentProps {
   title: string;
   subtitle?: string;
-  /** Zero means no limit. */
+  /** Zero lifts the line limit of the subtitle and of the title. */
   subtitleLines?: number;
   left?: ReactNode;
   testID?: string;
@@ -39,11 +42,18 @@ export function ListRow({
   ...viewProps
 }: ListRowProps): ReactElement {
   const { press } = useAsyncPress(onPress);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_INLINE_ACTION_WIDTH;
+  const actionButton = action && (
+    <View style={isNarrow ? styles.stackedAction : styles.accessory}>
+      <LinkButton {...action} />
+    </View>
+  );
   const content = (
     <View style={styles.row}>
       {left}
       <View style={styles.texts}>
-        <Text variant="rowTitle" numberOfLines={2}>
+        <Text variant="rowTitle" numberOfLines={subtitleLines === 0 ? 0 : 2}>
           {title}
         </Text>
         {subtitle ? (
@@ -51,13 +61,10 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isNarrow && actionButton}
       </View>
       {right ? <View style={styles.accessory}>{right}</View> : null}
-      {action && (
-        <View style={styles.accessory}>
-          <LinkButton {...action} />
-        </View>
-      )}
+      {!isNarrow && actionButton}
       {hasChevron && <Icon name="chevron-right" />}
     </View>
   );
@@ -80,5 +87,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
+  stackedAction: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
   accessory: { maxWidth: '48%' },
 });

@@ -65,7 +65,7 @@ export function WeekStrip({
           onPress={() => shiftWeek(-1)}
         />
         <View style={styles.title}>
-          <Text variant="section" numberOfLines={1} adjustsFontSizeToFit style={styles.month}>
+          <Text variant="section" isCentered style={styles.month}>
             {formatMonth(selectedDate)}
           </Text>
           {selectedDate !== today && today >= minDate && (

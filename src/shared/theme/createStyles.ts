@@ -1,4 +1,4 @@
-import type { StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { darkTheme, lightTheme, type Theme } from './themes';
 import { useTheme } from './useTheme';
@@ -7,8 +7,8 @@ import { useTheme } from './useTheme';
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const lightStyles = buildStyles(lightTheme);
-  const darkStyles = buildStyles(darkTheme);
+  const lightStyles = StyleSheet.create(buildStyles(lightTheme));
+  const darkStyles = StyleSheet.create(buildStyles(darkTheme));
   return function useStyles() {
     return useTheme().isDark ? darkStyles : lightStyles;
   };

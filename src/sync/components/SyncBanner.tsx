@@ -64,4 +64,6 @@ export function SyncBanner(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ container: { paddingHorizontal: spacing.lg, paddingTop: spacing.md } });
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+});

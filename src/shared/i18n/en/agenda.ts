@@ -29,7 +29,7 @@ export const agenda = {
   crew: {
     title: 'Crew · {{count}}',
     noCrew: 'No crew assigned yet',
-    noMarks: 'Nobody has checked in yet',
+    noMarks: 'No check-ins yet',
     present_one: '{{count}} present',
     present_other: '{{count}} present',
     late_one: '{{count}} late',

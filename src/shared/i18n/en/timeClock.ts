@@ -21,6 +21,7 @@ export const timeClock = {
   week: {
     title: 'Hours by day',
     current: 'This week',
+    olderWeeks: 'Ask the office for earlier weeks.',
     dayOff: 'No hours',
     openPair: '{{time}} – now',
   },
