@@ -1,6 +1,8 @@
 import type { CheckTarget, ItemEvaluation } from './evaluateScan';
 import { evaluateItem } from './evaluateScan';
 import { sortByItemName } from './itemOrder';
+import type { CheckRequest } from './planChecks';
+import { toCheckRequest } from './planChecks';
 import type { Item } from './records';
 import type { RecordView } from './recordView';
 
@@ -50,4 +52,21 @@ export function shouldOpenCase(
   if (!item.isCase) return false;
   if (kind === 'accepted' || kind === 'alreadyChecked') return true;
   return evaluateCaseContents(view, target, item.id).some(({ evaluation }) => evaluation.kind === 'accepted');
+}
+
+/** A lost item starts unticked: the case's label does not show that it is inside. */
+export function isTickedByDefault({ kind, item }: ItemEvaluation): boolean {
+  return kind === 'accepted' && item.status !== 'lost';
+}
+
+/** The ticked rows, and the skipped ones so that the result lists them. A request would mark a lost item as found. */
+export function getCaseRequests(
+  evaluations: readonly ItemEvaluation[],
+  isTicked: (evaluation: ItemEvaluation) => boolean,
+): CheckRequest[] {
+  return evaluations
+    .filter((evaluation) =>
+      evaluation.kind === 'accepted' ? isTicked(evaluation) : evaluation.item.status !== 'lost',
+    )
+    .map(({ item }) => toCheckRequest(item.id));
 }

@@ -29,10 +29,16 @@ export function getProgress({ pending, picked, loaded, returned }: StageCounts, 
   return { doneCount: doneCounts[stage], totalCount: pending + picked + loaded + returned };
 }
 
-/** The stage that the event's crew is working on. */
+/** The stage that the crew is working on. Return starts with its first scan, not with the last load. */
 export function getCurrentStage({ pending, picked, loaded, returned }: StageCounts): CheckStage {
-  if (returned > 0 || (loaded > 0 && pending + picked === 0)) return 'return';
-  return loaded > 0 || (picked > 0 && pending === 0) ? 'load' : 'pick';
+  if (returned > 0) return 'return';
+  return pending === 0 && picked + loaded > 0 ? 'load' : 'pick';
+}
+
+/** Return does not wait for lines that never left. */
+export function isStageComplete(counts: StageCounts, stage: CheckStage): boolean {
+  const { doneCount, totalCount } = getProgress(counts, stage);
+  return doneCount > 0 && (stage === 'return' ? counts.loaded === 0 : doneCount === totalCount);
 }
 
 /** Progress over the case's contents that are on the event's list. */
