@@ -1,0 +1,54 @@
+import { createItem, createLine, createMovement, createView } from '../../dev/testing/factories';
+import type { RecordChanges } from '../domain/records';
+
+describe('RecordIndex', () => {
+  it('follows a merged item and omits it from the catalogue and the codes', () => {
+    const item = createItem();
+    const view = createView({ items: [item, createItem({ id: 'item-2', qrCode: 'ITEM-1', mergedIntoId: 'item-1' })] });
+
+    expect([view.getItem('item-2'), view.getItemByCode('ITEM-1'), ...view.getItems()]).toEqual([item, item, item]);
+  });
+
+  it('keeps a code whose new owner arrives before the previous owner loses it', () => {
+    const view = createView({ items: [createItem()] });
+
+    const items = [createItem({ id: 'item-2', qrCode: 'ITEM-1' }), createItem({ qrCode: null })];
+    view.applyChanges({ saved: { items }, removedIds: {} });
+
+    expect(view.getItemByCode('ITEM-1')?.id).toBe('item-2');
+  });
+
+  it('moves an item between cases', () => {
+    const view = createView({ items: [createItem({ caseId: 'case-1' })] });
+
+    view.applyChanges({ saved: { items: [createItem({ caseId: 'case-2' })] }, removedIds: {} });
+
+    expect(['case-1', 'case-2'].map((caseId) => view.getCaseItems(caseId).length)).toEqual([0, 1]);
+  });
+
+  it("replaces only the changed event's list of lines", () => {
+    const view = createView({ lines: [createLine(), createLine({ eventId: 'event-2' })] });
+    const otherLines = view.getEventLines('event-2');
+
+    view.applyChanges({ saved: { lines: [createLine({ stage: 'picked' })] }, removedIds: {} });
+
+    expect(view.getEventLines('event-1')).toMatchObject([{ stage: 'picked' }]);
+    expect(view.getEventLines('event-2')).toBe(otherLines);
+  });
+
+  it('rolls back an insert, an update and a removal with the inverse changes', () => {
+    const view = createView({ items: [createItem()], lines: [createLine()] });
+    const getState = () => [view.getItems(), view.getItemByCode('ITEM-1'), view.getItemLines('item-1'), view.getItemMovements('item-1')];
+    const expectedState = getState();
+    const changes: RecordChanges = {
+      saved: { items: [createItem({ qrCode: 'OTHER' })], movements: [createMovement()] },
+      removedIds: { lines: ['event-1:item-1'] },
+    };
+
+    const inverse = view.invertChanges(changes);
+    view.applyChanges(changes);
+    view.applyChanges(inverse);
+
+    expect(getState()).toEqual(expectedState);
+  });
+});
