@@ -5,7 +5,6 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from roadcase.sync.push import apply_push
 from sqlmodel import Session
 
 from dev.company_description import CreatedCompany
@@ -14,6 +13,7 @@ from roadcase.incidents.schemas import IncidentInput
 from roadcase.maintenance.schemas import MaintenanceOrderInput
 from roadcase.models import UserRow
 from roadcase.scans.schemas import ScanEventInput
+from roadcase.sync.push import apply_push
 from roadcase.sync.schemas import Operation
 
 DEVICE_ID = "seed"

@@ -7,6 +7,7 @@ transaction therefore locks the company row to take its version, so version orde
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -32,6 +33,8 @@ TAKE_VERSION = text("""
     RETURNING version, clock_timestamp() AS now, pg_notify(:channel, id || ':' || version)
 """)
 
+parse_statement = lru_cache(text)
+
 
 @dataclass(frozen=True)
 class CompanyWrite:
@@ -45,7 +48,7 @@ class CompanyWrite:
     def execute_sql(self, statement: str, **parameters: object) -> CursorResult[Any]:
         """Execute `statement` with `parameters` and with :company_id, :version and :now."""
         defaults = {"company_id": self.company_id, "version": self.version, "now": self.now}
-        return self.session.connection().execute(text(statement), defaults | parameters)
+        return self.session.connection().execute(parse_statement(statement), defaults | parameters)
 
 
 def encode_rows(rows: Collection[object]) -> str:

@@ -32,7 +32,7 @@ class IncidentInput(WireModel):
     description: TrimmedText = Field(
         min_length=MIN_DESCRIPTION_LENGTH, max_length=MAX_DESCRIPTION_LENGTH
     )
-    photo_ids: list[UUID] = Field(max_length=MAX_PHOTO_COUNT)
+    photo_ids: list[UUID] = Field(max_length=MAX_PHOTO_COUNT, fail_fast=True)
     at: TimestampInput
     send_to_maintenance: bool
     never_returned: bool

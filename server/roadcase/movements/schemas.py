@@ -26,7 +26,7 @@ class MovementInput(WireModel):
     reason: TrimmedText = Field(max_length=MAX_NAME_LENGTH)
     destination: TrimmedText = Field(max_length=MAX_NAME_LENGTH)
     expected_return: date
-    item_ids: list[UUID] = Field(min_length=1)
+    item_ids: list[UUID] = Field(min_length=1, fail_fast=True)
     created_at: TimestampInput
 
     @model_validator(mode="after")

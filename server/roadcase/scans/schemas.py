@@ -30,5 +30,5 @@ class ScanEventInput(WireModel):
 
 class ScanReversalInput(WireModel):
     id: UUID
-    scan_event_ids: list[UUID] = Field(min_length=1)
+    scan_event_ids: list[UUID] = Field(min_length=1, fail_fast=True)
     at: TimestampInput

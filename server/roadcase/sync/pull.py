@@ -1,17 +1,21 @@
-"""Reads one page of changes from one snapshot."""
+"""Reads one page of changes from one snapshot.
 
+PostgreSQL renders the rows as JSON, several times faster than a Pydantic model for each row.
+"""
+
+import json
 from collections.abc import Mapping
 from datetime import UTC, datetime
-from typing import Any
 
 from sqlalchemy import Connection, Engine, text
 
 from roadcase.events.tombstones import RETENTION_PERIOD
 from roadcase.models import UserRow
 from roadcase.sync.pull_sources import PULL_SOURCES
-from roadcase.sync.schemas import PullResponse
+from roadcase.wire import WireModel, format_timestamp
 
 PAGE_ROW_COUNT = 5000
+TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 EARLIEST_TIME = datetime.min.replace(tzinfo=UTC)
 
 SELECT_COMPANY = text("SELECT version, sync_epoch FROM companies WHERE id = :company_id")
@@ -31,10 +35,25 @@ MEASURE_PAGE = text(f"""
     FROM ({CHANGED_VERSIONS} ORDER BY version LIMIT :page_row_count) AS page
 """)
 
-SELECT_ROWS = {
+
+def list_wire_columns(schema: type[WireModel]) -> str:
+    """List the fields of `schema` as SQL columns with their JSON names. Times are named *at."""
+    columns = []
+    for name, field in schema.model_fields.items():
+        is_time = name == "at" or name.endswith("_at")
+        value = f"to_char({name} AT TIME ZONE 'UTC', '{TIMESTAMP_FORMAT}')" if is_time else name
+        columns.append(f'{value} AS "{field.alias}"')
+    return ", ".join(columns)
+
+
+SELECT_JSON_LIST = {
     name: text(f"""
-        SELECT {source.columns} FROM {source.table}
-        WHERE {source.condition} AND version > :since AND version <= :cursor
+        SELECT coalesce(json_agg(wire_row)::text, '[]') FROM (
+            SELECT {list_wire_columns(source.schema)} FROM (
+                SELECT {source.columns} FROM {source.table}
+                WHERE {source.condition} AND version > :since AND version <= :cursor
+            ) AS changed_row
+        ) AS wire_row
     """)
     for name, source in PULL_SOURCES.items()
 }
@@ -42,23 +61,21 @@ SELECT_ROWS = {
 
 def read_page(
     connection: Connection, parameters: Mapping[str, object], company_version: int
-) -> tuple[dict[str, Any], int]:
-    """Return the rows of the next page by list name, and the cursor after them."""
+) -> tuple[dict[str, str], int]:
+    """Return the JSON lists of the next page by name, and the cursor after them."""
     page = connection.execute(MEASURE_PAGE, {**parameters, "page_row_count": PAGE_ROW_COUNT}).one()
     # A full page extends to the end of its last version, which can have rows in any source.
     is_full = page.row_count == PAGE_ROW_COUNT
     cursor = page.last_version if is_full else company_version
-    rows = {
-        name: connection.execute(SELECT_ROWS[name], {**parameters, "cursor": cursor})
-        .mappings()
-        .all()
+    json_lists = {
+        name: connection.scalar(SELECT_JSON_LIST[name], {**parameters, "cursor": cursor})
         for name in (PULL_SOURCES if is_full else page.source_names)
     }
-    return rows, cursor
+    return json_lists, cursor
 
 
-def read_changes(engine: Engine, user: UserRow, since: int, *, is_full_sync: bool) -> PullResponse:
-    """Return what changed after version `since`.
+def read_changes(engine: Engine, user: UserRow, since: int, *, is_full_sync: bool) -> str:
+    """Return the JSON of a `PullResponse` with what changed after version `since`.
 
     With `is_full_sync`, records that finished over RETENTION_PERIOD ago are left out. Any other
     pull needs them, because the phone may hold one as still open.
@@ -75,17 +92,14 @@ def read_changes(engine: Engine, user: UserRow, since: int, *, is_full_sync: boo
         with connection.begin():
             company = connection.execute(SELECT_COMPANY, parameters).one()
             if company.version > since:
-                rows, cursor = read_page(connection, parameters, company.version)
+                json_lists, cursor = read_page(connection, parameters, company.version)
             else:
-                rows, cursor = {}, company.version
-    return PullResponse.model_validate(
-        {
-            **{name: rows.get(name, []) for name in PULL_SOURCES},
-            "cursor": cursor,
-            "has_more": cursor < company.version,
-            "server_time": datetime.now(UTC),
-            "sync_epoch": str(company.sync_epoch),
-        },
-        by_alias=False,
-        by_name=True,
-    )
+                json_lists, cursor = {}, company.version
+    json_fields = {
+        **{name: json_lists.get(name, "[]") for name in PULL_SOURCES},
+        "cursor": json.dumps(cursor),
+        "hasMore": json.dumps(cursor < company.version),
+        "serverTime": json.dumps(format_timestamp(datetime.now(UTC))),
+        "syncEpoch": json.dumps(str(company.sync_epoch)),
+    }
+    return "{" + ",".join(f'"{name}":{value}' for name, value in json_fields.items()) + "}"

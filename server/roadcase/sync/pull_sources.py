@@ -2,9 +2,18 @@
 
 from dataclasses import dataclass
 
+from roadcase.events.schemas import Event, PickLine
+from roadcase.incidents.schemas import Incident
+from roadcase.items.schemas import Item
+from roadcase.maintenance.schemas import MaintenanceOrder
+from roadcase.movements.schemas import Movement
+from roadcase.timekeeping.schemas import Attendance, CrewMember, Punch
+from roadcase.wire import WireModel
+
 
 @dataclass(frozen=True)
 class PullSource:
+    schema: type[WireModel]
     table: str
     columns: str
     condition: str = "company_id = :company_id"
@@ -20,6 +29,7 @@ BELONGS_TO_ACTIVE_EVENT = """
 
 PULL_SOURCES = {
     "events": PullSource(
+        Event,
         "events",
         """
         id, company_id, name, start_at, end_at, venue_name, address, lat, lng, reference_point,
@@ -28,6 +38,7 @@ PULL_SOURCES = {
         """,
     ),
     "items": PullSource(
+        Item,
         "items",
         """
         id, company_id, name, category, qr_code, nfc_uid, rfid_epc, case_id, is_case, status,
@@ -35,6 +46,7 @@ PULL_SOURCES = {
         """,
     ),
     "lines": PullSource(
+        PickLine,
         "pick_lines",
         """
         event_id || ':' || item_id AS id, event_id, item_id, stage,
@@ -44,6 +56,7 @@ PULL_SOURCES = {
         BELONGS_TO_ACTIVE_EVENT,
     ),
     "movements": PullSource(
+        Movement,
         "movements",
         """
         id, reason, destination, expected_return, created_by, created_at, closed_at,
@@ -59,6 +72,7 @@ PULL_SOURCES = {
         "company_id = :company_id AND (closed_at IS NULL OR closed_at >= :retained_since)",
     ),
     "orders": PullSource(
+        MaintenanceOrder,
         "maintenance_orders",
         """
         id, item_id, incident_id, opened_at, closed_at, closed_by, result,
@@ -67,6 +81,7 @@ PULL_SOURCES = {
         "company_id = :company_id AND (closed_at IS NULL OR closed_at >= :retained_since)",
     ),
     "incidents": PullSource(
+        Incident,
         "incidents",
         """
         id, item_id, event_id, category, description, photo_ids, created_by, at,
@@ -83,6 +98,7 @@ PULL_SOURCES = {
         """,
     ),
     "attendance": PullSource(
+        Attendance,
         "attendance",
         """
         event_id || ':' || user_id AS id, event_id, user_id, status, marked_by, at,
@@ -90,8 +106,9 @@ PULL_SOURCES = {
         """,
         BELONGS_TO_ACTIVE_EVENT,
     ),
-    "crew": PullSource("users", "id, name, role"),
+    "crew": PullSource(CrewMember, "users", "id, name, role"),
     "punches": PullSource(
+        Punch,
         "punches",
         """
         id, user_id, type, at, lat, lng, event_id, is_entered_later,

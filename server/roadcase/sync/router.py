@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from roadcase.auth.dependencies import CurrentUser
 from roadcase.database import EngineDep, SessionDep
@@ -30,16 +30,17 @@ def push_operations(body: PushRequest, user: CurrentUser, session: SessionDep) -
     return PushResponse(results=apply_push(session, user, body.device_id, body.operations))
 
 
-@router.get("/pull")
+@router.get("/pull", response_model=PullResponse)
 def pull_changes(
     user: CurrentUser,
     engine: EngineDep,
     since: Annotated[int, Query(ge=0, le=MAX_VERSION)] = 0,
     is_full_sync: Annotated[bool, Query(alias="isFullSync")] = False,
-) -> PullResponse:
+) -> Response:
     """Returns one page of the changes after the cursor `since`.
 
     Set `isFullSync` on every page of a pull that began at zero, to skip records that finished
     over 60 days ago.
     """
-    return read_changes(engine, user, since, is_full_sync=is_full_sync or since == 0)
+    page = read_changes(engine, user, since, is_full_sync=is_full_sync or since == 0)
+    return Response(page, media_type="application/json")

@@ -23,16 +23,17 @@ class Operation(WireModel):
     """The records of one user action. They apply all or none, in a fixed order of types."""
 
     id: UUID
-    items: list[ItemInput] = Field(default_factory=list)
-    code_assignments: list[CodeAssignmentInput] = Field(default_factory=list)
-    pick_lines: list[PickLineInput] = Field(default_factory=list)
-    movements: list[MovementInput] = Field(default_factory=list)
-    scan_events: list[ScanEventInput] = Field(default_factory=list)
-    scan_reversals: list[ScanReversalInput] = Field(default_factory=list)
-    incidents: list[IncidentInput] = Field(default_factory=list)
-    maintenance_orders: list[MaintenanceOrderInput] = Field(default_factory=list)
-    attendance: list[AttendanceInput] = Field(default_factory=list)
-    punches: list[PunchInput] = Field(default_factory=list)
+    # Without fail_fast, a list of invalid records takes 600 times its size in error objects.
+    items: list[ItemInput] = Field(default_factory=list, fail_fast=True)
+    code_assignments: list[CodeAssignmentInput] = Field(default_factory=list, fail_fast=True)
+    pick_lines: list[PickLineInput] = Field(default_factory=list, fail_fast=True)
+    movements: list[MovementInput] = Field(default_factory=list, fail_fast=True)
+    scan_events: list[ScanEventInput] = Field(default_factory=list, fail_fast=True)
+    scan_reversals: list[ScanReversalInput] = Field(default_factory=list, fail_fast=True)
+    incidents: list[IncidentInput] = Field(default_factory=list, fail_fast=True)
+    maintenance_orders: list[MaintenanceOrderInput] = Field(default_factory=list, fail_fast=True)
+    attendance: list[AttendanceInput] = Field(default_factory=list, fail_fast=True)
+    punches: list[PunchInput] = Field(default_factory=list, fail_fast=True)
 
 
 @dataclass(frozen=True)
@@ -60,7 +61,7 @@ class PushRequest(WireModel):
     user_id: UUID
     device_id: str = Field(min_length=1, max_length=MAX_NAME_LENGTH, pattern=r"^[^\x00]*$")
     operations: list[Annotated[Operation, WrapValidator(validate_operation)]] = Field(
-        max_length=MAX_OPERATION_COUNT
+        max_length=MAX_OPERATION_COUNT, fail_fast=True
     )
 
 

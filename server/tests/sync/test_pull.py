@@ -8,9 +8,19 @@ from sqlalchemy import event as sqlalchemy_event
 from dev.waiting import wait_until
 from roadcase.models import PhotoRow, PunchRow
 from roadcase.sync import pull
+from roadcase.sync.schemas import PullResponse
 from tests.factories import add_items
 from tests.sync.connections import count_lock_waiters
-from tests.sync.records import build_incident, build_item, build_scan
+from tests.sync.records import (
+    build_attendance,
+    build_incident,
+    build_item,
+    build_movement,
+    build_order,
+    build_punch,
+    build_scan,
+    format_time,
+)
 
 
 def test_pull_returns_event_in_wire_format(phone, company):
@@ -32,6 +42,24 @@ def test_pull_returns_event_in_wire_format(phone, company):
         "crewIds": [str(phone.user.id)],
         "deleted": False,
     }
+
+
+def test_page_with_every_record_type_matches_response_schema(phone, company, item):
+    event = company.add_event([item], [phone.user], name='The "Ñandú" gala\n')
+    movement = build_movement([item])
+    phone.push_records(
+        movements=[movement],
+        scanEvents=[build_scan(item, "adhoc_in", movementId=movement["id"])],
+        incidents=[build_incident(item, photoIds=[str(uuid4())])],
+        maintenanceOrders=[build_order(item, closedAt=format_time(), result="repaired")],
+        attendance=[build_attendance(event, phone.user)],
+        punches=[build_punch(lat=-23.5, lng=0)],
+    )
+
+    page = phone.pull_page()
+
+    assert [] not in page.values()
+    assert PullResponse.model_validate(page).model_dump(mode="json", by_alias=True) == page
 
 
 def test_crew_has_only_id_name_and_role(phone):
