@@ -22,6 +22,8 @@ ITEM_FORMAT = TableFormat(
         "nfc_uid": ("nfc", "nfc tag"),
         "rfid_epc": ("rfid", "epc", "rfid tag"),
         "case_code": (),
+        # Exports have it. Only scans change it, so it is not read.
+        "status": (),
     },
     required_groups=(("name",), ("category",)),
 )

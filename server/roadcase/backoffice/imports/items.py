@@ -1,3 +1,4 @@
+import re
 from dataclasses import replace
 from functools import partial
 from pathlib import Path
@@ -7,9 +8,14 @@ from roadcase.backoffice.batches import begin_batches
 from roadcase.backoffice.catalogue import Catalogue, CatalogueItem, load_catalogue
 from roadcase.backoffice.codes import CodeIndex
 from roadcase.backoffice.companies import CompanyScope
-from roadcase.backoffice.errors import format_count, format_list
-from roadcase.backoffice.imports.item_matching import get_kind, match_by_count, match_by_identity
+from roadcase.backoffice.errors import format_list
+from roadcase.backoffice.imports.item_matching import match_by_count, match_by_identity
 from roadcase.backoffice.imports.item_rows import ITEM_FORMAT, ItemEntry, read_item_entries
+from roadcase.backoffice.imports.item_warnings import (
+    describe_numeric_codes,
+    describe_possible_duplicates,
+    describe_unknown_ids,
+)
 from roadcase.backoffice.imports.run import ImportOptions, ImportPlan, ImportReport, run_import
 from roadcase.backoffice.progress import ProgressTracker
 from roadcase.backoffice.tables.cells import normalize_text
@@ -19,6 +25,7 @@ from roadcase.versioning import encode_rows
 
 # In `case_code`, takes the item out of its case, which a blank cell never does.
 NO_CASE = "(none)"
+TOTAL_LABEL = re.compile(r"(grand |sub-?)?totals?:?", re.IGNORECASE)
 WRITTEN_FIELDS = ("name", "category", "qr_code", "nfc_uid", "rfid_epc", "case_id", "is_case")
 REPORTED_FIELD_NAMES = {"case_id": "case_code", "is_case": "now a case"}
 UPSERT_ITEMS = f"""
@@ -41,6 +48,7 @@ def plan_items(scope: CompanyScope, rows: list[Row], options: ImportOptions) -> 
 
     match_by_identity(entries, catalogue)
     report.warnings.extend(describe_unknown_ids(entries))
+    report.warnings.extend(describe_numeric_codes(entries))
     uncoded_entries = [e for e in entries if e.item_id is None and not e.code_by_column]
     # New items with a code need their ids now, because any of them can be a case.
     assign_new_ids([entry for entry in entries if entry.code_by_column])
@@ -118,11 +126,11 @@ def check_new_item(entry: ItemEntry) -> None:
     cells = entry.row.cells
     if "name" not in cells:
         entry.row.report("name", "a new item needs a name.")
-    elif cells.keys() <= {"name", "id"}:
+    elif cells.keys() <= {"name", "id"} or TOTAL_LABEL.fullmatch(cells["name"]):
         entry.row.report(
-            "category",
-            f"{cells['name']!r} has no category and no code. "
-            "Add one, or remove the row if it is a heading or a total.",
+            None,
+            f"{cells['name']!r} looks like a heading or a total. "
+            "Remove the row, or give the item a category or a code.",
         )
 
 
@@ -140,40 +148,6 @@ def check_case_cycles(entries: list[ItemEntry], items: dict[UUID, CatalogueItem]
             row = next(row_by_item_id[case_id] for case_id in cycle if case_id in row_by_item_id)
             cases = format_list(items[case_id].label for case_id in cycle)
             row.report("case_code", f"a case cannot contain itself: {cases}.")
-
-
-def describe_unknown_ids(entries: list[ItemEntry]) -> list[str]:
-    row_numbers = [
-        str(entry.row.number)
-        for entry in entries
-        if "id" in entry.row.cells and entry.row.cells["id"].lower() != str(entry.item_id)
-    ]
-    if not row_numbers:
-        return []
-    return [f"Ignored ids that belong to no item, in rows {format_list(row_numbers)}."]
-
-
-def describe_possible_duplicates(
-    items: dict[UUID, CatalogueItem], catalogue: Catalogue
-) -> list[str]:
-    unlisted_kinds = {
-        get_kind(item.name, item.category)
-        for item in catalogue.items.values()
-        if item.id not in items and not item.codes
-    }
-    if not unlisted_kinds:
-        return []
-    names = [
-        item.name
-        for item in items.values()
-        if item.id not in catalogue.items and get_kind(item.name, item.category) in unlisted_kinds
-    ]
-    if not names:
-        return []
-    return [
-        f"{format_count(len(names), 'new item')} with a code, named like stored items without one: "
-        f"{format_list(dict.fromkeys(names))}. To give stored items a code, edit an export."
-    ]
 
 
 def add_outcome(report: ImportReport, item: CatalogueItem, stored: CatalogueItem | None) -> bool:

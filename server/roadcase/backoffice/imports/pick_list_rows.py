@@ -106,5 +106,7 @@ class PickListReader:
             return
         unit_ids = ids_by_category[category]
         demand = Demand(row, self.catalogue.items[unit_ids[0]].name, unit_ids)
+        if quantity is None and "quantity" not in row.cells and len(unit_ids) > 1:
+            row.report("quantity", f"say how many of the {len(unit_ids)} {demand.name} to list.")
         demand = request.demands.setdefault((name, category), demand)
         demand.quantity += 1 if quantity is None else quantity

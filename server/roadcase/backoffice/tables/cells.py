@@ -14,8 +14,11 @@ MAX_LONG_TEXT_LENGTH = 1_000
 MAX_LATITUDE = 90
 MAX_LONGITUDE = 180
 CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f-\x9f\ud800-\udfff]")
-QUANTITY = re.compile(r"(\d{1,6})([.,]0{1,2})?\s*[x\N{MULTIPLICATION SIGN}]?", re.IGNORECASE)
+QUANTITY = re.compile(  # 24, 24.0, 2.4E+01, 24x
+    r"(\d{1,6}(?:[.,]0{1,2})?|\d(?:\.\d+)?e\+0?[0-5])\s*[x\N{MULTIPLICATION SIGN}]?", re.IGNORECASE
+)
 DECIMAL_NUMBER = re.compile(r"[-+]?\d*\.?\d+(e[-+]?\d+)?", re.IGNORECASE)
+PLAIN_PUNCTUATION = str.maketrans("\u2018\u2019\u201c\u201d\u2013\u2014", "''\"\"--")
 EMAIL_SEPARATOR = re.compile(r"[\s,;|]+")
 
 Choice = TypeVar("Choice", bound=StrEnum)
@@ -31,7 +34,8 @@ def normalize_text(text: str) -> str:
 
 
 def get_match_key(text: str) -> str:
-    return normalize_text(text).casefold()
+    """Ignore letter case, and the punctuation that autocorrect changes."""
+    return normalize_text(text).casefold().translate(PLAIN_PUNCTUATION)
 
 
 def parse_text(text: str, max_length: int) -> str:
@@ -78,9 +82,10 @@ def parse_choice(choices: type[Choice], text: str) -> Choice:
 def parse_quantity(text: str) -> int:
     # Three zeros after the mark are excluded: 1.000 is a thousand in many locales.
     match = QUANTITY.fullmatch(text)
-    if match is None:
+    quantity = float(match[1].replace(",", ".")) if match else None
+    if quantity is None or not quantity.is_integer():
         raise CellValueError(f"{text!r} is not a whole number such as 24.")
-    return int(match[1])
+    return int(quantity)
 
 
 def parse_latitude(text: str) -> float:

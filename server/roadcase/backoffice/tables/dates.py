@@ -24,7 +24,7 @@ MONTH = r"(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\.?"
 DAY = r"\d{1,2}(?:st|nd|rd|th|\.)?"
 YEAR = r"(?:\d{4}|\d{2})"
 TIME = r"\d{1,2}(?::\d\d(?::\d\d(?:\.\d+)?)?(?:\s?[ap]m)?|\s?[ap]m|h\d\d)"
-OFFSET = r"\s?(?:Z|UTC|[-+]\d\d:?\d\d)"
+OFFSET = r"\s?(?:Z|UTC|[-+][01]\d:?[0-5]\d)"
 DATE_TIME = re.compile(
     rf"""(?:{WEEKDAY})?
     (?: (?P<year_first>\d{{4}}[-/.](?:0?[1-9]|1[0-2])[-/.]\d{{1,2}})  # 2027-03-14

@@ -2,8 +2,9 @@
 
 import csv
 import io
+import re
 import zipfile
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -26,8 +27,8 @@ WORKBOOK_SUFFIXES = {".xlsx", ".xlsm"}
 # Unrestricted detection misreads short Windows-1252 files as other code pages.
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 DELIMITERS = [",", ";", "\t"]
-# Detection takes about 3 s per megabyte.
-DELIMITER_SAMPLE_LENGTH = 16 * 1024
+FIELD = re.compile(f"[^{''.join(DELIMITERS)}]+")
+HEADER_SEARCH_LENGTH = 16 * 1024
 # A spreadsheet keeps 15 significant digits of a number.
 MIN_ROUNDED_NUMBER = 1e15
 
@@ -38,7 +39,7 @@ class Sheet:
     rows: Iterator[list[str]]
 
 
-def read_sheets(path: Path) -> Iterator[Sheet]:
+def read_sheets(path: Path, is_known_header: Callable[[str], bool]) -> Iterator[Sheet]:
     """Yield the visible sheets of a workbook, or a CSV file as one sheet."""
     with path.open("rb") as file:
         content = file.read(MAX_FILE_BYTES + 1)
@@ -51,15 +52,22 @@ def read_sheets(path: Path) -> Iterator[Sheet]:
     if path.suffix.lower() in WORKBOOK_SUFFIXES:
         yield from read_workbook_sheets(content)
     else:
-        yield Sheet(path.name, read_csv_rows(content))
+        yield Sheet(path.name, read_csv_rows(content, is_known_header))
 
 
-def read_csv_rows(content: bytes) -> Iterator[list[str]]:
+def read_csv_rows(content: bytes, is_known_header: Callable[[str], bool]) -> Iterator[list[str]]:
     match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
     if match is None:
         raise BackOfficeError('The file is not readable text. Save it as "CSV UTF-8" or XLSX.')
-    text = str(match)
-    dialect = clevercsv.Detector().detect(text[:DELIMITER_SAMPLE_LENGTH], delimiters=DELIMITERS)
+    # Fixed-width exports pad with NUL, which PostgreSQL cannot store.
+    text = str(match).replace("\0", "")
+    # The header is the sample, because addresses, crew lists and inch marks mislead the detector.
+    sample = max(
+        text[:HEADER_SEARCH_LENGTH].splitlines(),
+        key=lambda line: sum(map(is_known_header, FIELD.findall(line))),
+        default="",
+    )
+    dialect = clevercsv.Detector().detect(sample, delimiters=DELIMITERS)
     # A file of one column has no delimiter.
     delimiter = dialect.delimiter if dialect and dialect.delimiter else DELIMITERS[0]
     lines = io.StringIO(text, newline="")
@@ -88,11 +96,12 @@ def read_workbook_sheets(content: bytes) -> Iterator[Sheet]:
                 SheetVisibleEnum.Visible,
             ):
                 continue
-            rows = workbook.get_sheet_by_name(metadata.name).iter_rows(preserve_errors=True)
+            sheet = workbook.get_sheet_by_name(metadata.name, load_merged_cells=False)
+            rows = sheet.iter_rows(preserve_errors=True)
             yield Sheet(metadata.name, ([format_workbook_cell(c) for c in row] for row in rows))
     except (zipfile.BadZipFile, CalamineError) as error:
         raise BackOfficeError(
-            "The file is not a readable workbook. Save it again as XLSX, without a password."
+            f"The file is not a readable workbook ({error}). Save it again as XLSX or CSV."
         ) from error
 
 
@@ -104,4 +113,4 @@ def format_workbook_cell(value: object) -> str:
         return f"{value:.2E}"
     if isinstance(value, float) and value.is_integer():
         return str(int(value))
-    return str(value)
+    return str(value).replace("\0", "")

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Callable, Iterator, Mapping
 from dataclasses import dataclass, field
+from functools import cached_property
 from itertools import islice
 from pathlib import Path
 from typing import TypeVar
@@ -27,6 +28,17 @@ class TableFormat:
     columns: Mapping[str, tuple[str, ...]]
     # A header needs one column of each group.
     required_groups: tuple[tuple[str, ...], ...]
+
+    @cached_property
+    def column_by_key(self) -> dict[str, str]:
+        return {
+            normalize_header(header): column
+            for column, aliases in self.columns.items()
+            for header in (column, *aliases)
+        }
+
+    def find_column(self, header: str) -> str | None:
+        return self.column_by_key.get(normalize_header(header))
 
 
 @dataclass(frozen=True, slots=True)
@@ -67,7 +79,7 @@ class Table:
 def read_table(path: Path, table_format: TableFormat, sheet_name: str | None = None) -> Table:
     tables: dict[str, Table] = {}
     sheet_names: list[str] = []
-    for sheet in read_sheets(path):
+    for sheet in read_sheets(path, lambda header: table_format.find_column(header) is not None):
         sheet_names.append(sheet.name)
         if sheet_name in (None, sheet.name) and (table := read_sheet(sheet, table_format)):
             tables[sheet.name] = table
@@ -85,14 +97,9 @@ def read_table(path: Path, table_format: TableFormat, sheet_name: str | None = N
 
 def read_sheet(sheet: Sheet, table_format: TableFormat) -> Table | None:
     """Read the rows below the first row that has the required columns, if there is one."""
-    column_by_key = {
-        normalize_header(header): column
-        for column, aliases in table_format.columns.items()
-        for header in (column, *aliases)
-    }
     rows = enumerate(sheet.rows, start=1)
     for row_number, headers in islice(rows, MAX_HEADER_ROW_NUMBER):
-        columns = [column_by_key.get(normalize_header(header)) for header in headers]
+        columns = [table_format.find_column(header) for header in headers]
         if all(set(group) & set(columns) for group in table_format.required_groups):
             check_unique_columns(row_number, headers, columns)
             return read_body(rows, headers, columns)
@@ -126,7 +133,7 @@ def read_body(rows: NumberedRows, headers: list[str], columns: list[str | None])
         cells = {
             column: unescape_text(text)
             for column, raw_text in zip(columns, texts, strict=False)
-            if column and (text := trim_cell(raw_text)) and text not in BLANK_PLACEHOLDERS
+            if column and (text := raw_text.strip()) and text not in BLANK_PLACEHOLDERS
         }
         if not cells:
             continue
@@ -139,8 +146,3 @@ def read_body(rows: NumberedRows, headers: list[str], columns: list[str | None])
             row.report(None, "more cells than headers. Put quotes around text with a separator.")
         table.rows.append(row)
     return table
-
-
-def trim_cell(text: str) -> str:
-    # Fixed-width exports pad with NUL, which PostgreSQL cannot store.
-    return text.replace("\0", "").strip()
