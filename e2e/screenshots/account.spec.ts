@@ -24,6 +24,11 @@ test('sign-in', async ({ signedOutPhone: phone, company, capture }) => {
   await capture('sign-in-language');
 });
 
+test('sign-in above a keyboard', async ({ signedOutPhone: phone, viewport, capture }) => {
+  await phone.page.setViewportSize({ width: viewport!.width, height: Math.round(viewport!.height * 0.6) });
+  await capture('sign-in-keyboard');
+});
+
 test('first sync', async ({ signedOutPhone: phone, company, capture }) => {
   const { email, password } = company.getUser('lead');
   // The request stays unanswered.
@@ -60,4 +65,18 @@ test('notice', async ({ phone, capture }) => {
 test('render error', async ({ phone, capture }) => {
   await phone.control(({ hasRenderError }) => hasRenderError.set(true));
   await capture('render-error');
+});
+
+test.describe('an account without a password', () => {
+  test.use({ companySpec: { users: [{ key: 'lead', name: 'Ana Ribeiro', hasPassword: false }] } });
+
+  test('set a password', async ({ signedOutPhone: phone, company, server, capture }) => {
+    const { email } = company.getUser('lead');
+    await phone.getField('Email').fill(email);
+    await phone.getButton('Email me a code instead').click();
+    await phone.getField('Code').fill(await server.getSignInCode(email));
+    await phone.getButton('Sign in').click();
+    await phone.navigate('ChangePassword');
+    await capture('set-password');
+  });
 });

@@ -8,7 +8,7 @@ export const styles = StyleSheet.create({
   compactContent: { padding: spacing.lg, paddingTop: spacing.lg, gap: spacing.lg },
   corner: { position: 'absolute', top: spacing.sm, right: spacing.lg, zIndex: 1 },
   brand: { alignItems: 'center' },
-  appName: { marginTop: spacing.md },
+  appName: { marginTop: spacing.sm },
   card: { padding: spacing.xl, paddingBottom: spacing.lg, gap: spacing.lg },
   compactCard: { padding: spacing.lg, gap: spacing.md },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,8 @@ import { Text } from '../../shared/components/Text';
 import { styles } from './BrandScreen.styles';
 
 const COMPACT_MAX_HEIGHT = 700;
+/** An open keyboard leaves less than this, and then the form needs all of it. */
+const BRAND_MIN_HEIGHT = 580;
 
 interface BrandScreenProps {
   /** The content of the card. */
@@ -23,25 +25,31 @@ interface BrandScreenProps {
 export function BrandScreen({ children, corner }: BrandScreenProps): ReactElement {
   const { t } = useTranslation('auth');
   const { top, bottom } = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height <= COMPACT_MAX_HEIGHT;
+  const { height: windowHeight } = useWindowDimensions();
+  const [visibleHeight, setVisibleHeight] = useState(windowHeight);
+  const isCompact = windowHeight <= COMPACT_MAX_HEIGHT;
+  const isBrandVisible = visibleHeight >= BRAND_MIN_HEIGHT;
   return (
     <BrandGradient style={styles.screen}>
       <KeyboardAvoider>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={{ marginTop: top }}
-          contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
+          onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
+          contentContainerStyle={[styles.content, (isCompact || !isBrandVisible) && styles.compactContent]}
         >
-          <View style={styles.corner}>{corner}</View>
-          <View style={styles.brand}>
-            <BrandMark size={isCompact ? 56 : 96} />
-            <Text variant="headline" color="onBrand" style={!isCompact && styles.appName}>
-              {t('appName')}
-            </Text>
-            <Text color="onBrand" isCentered>
-              {t('tagline')}
-            </Text>
-          </View>
+          {isBrandVisible && <View style={styles.corner}>{corner}</View>}
+          {isBrandVisible && (
+            <View style={styles.brand}>
+              <BrandMark size={isCompact ? 56 : 96} />
+              <Text variant="headline" color="onBrand" style={styles.appName}>
+                {t('appName')}
+              </Text>
+              <Text color="onBrand" isCentered>
+                {t('tagline')}
+              </Text>
+            </View>
+          )}
           <Card style={[styles.card, isCompact && styles.compactCard, { marginBottom: bottom }]}>
             {children}
           </Card>

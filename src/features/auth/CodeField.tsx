@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField } from '../../shared/components/FormField';
 import { Text } from '../../shared/components/Text';
+import { useAccountState } from '../../sync/AccountProvider';
 import type { CredentialValues } from './useCredentialForm';
 
 const CODE_PATTERN = /^\s*\d{6}\s*$/;
@@ -16,9 +17,11 @@ export function CodeField({
   onSubmit: () => void;
 }): ReactElement {
   const { t } = useTranslation('auth');
+  // Before sign-in, the server does not reveal whether the email has an account.
+  const sentKey = useAccountState().kind === 'signedIn' ? 'code.sentToUser' : 'code.sent';
   return (
     <>
-      <Text color="textSecondary">{t('code.sent', { email: form.getValues('email').trim() })}</Text>
+      <Text color="textSecondary">{t(sentKey, { email: form.getValues('email').trim() })}</Text>
       <FormField
         control={form.control}
         name="code"

@@ -39,7 +39,7 @@ export function FirstSyncScreen(): ReactElement {
         <>
           <ActivityIndicator size="large" color={colors.primary} aria-label={t('common:loading')} />
           <Text variant="label" color="primary" isCentered isTabular>
-            {t('firstSync.progress', { count: recordCount })}
+            {recordCount > 0 ? t('firstSync.progress', { count: recordCount }) : t('firstSync.connecting')}
           </Text>
         </>
       )}

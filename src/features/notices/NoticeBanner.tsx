@@ -57,6 +57,8 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     alignItems: 'center',
     paddingRight: spacing.xs,
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.primary,
     backgroundColor: colors.card,
     boxShadow: shadows.raised,
   },

@@ -8,6 +8,7 @@ export const auth = {
     label: 'Code',
     request: 'Email me a code instead',
     sent: 'If {{email}} has an account, a 6-digit code is on its way. It works for 10 minutes.',
+    sentToUser: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
     resend: 'Send a new code',
     resent: 'New code sent',
     usePassword: 'Use my password instead',
@@ -52,6 +53,7 @@ export const auth = {
   firstSync: {
     title: 'Getting this phone ready',
     message: 'Downloading your events and equipment. After this, you can work offline.',
+    connecting: 'Connecting…',
     progress_one: '{{count, number}} record received',
     progress_other: '{{count, number}} records received',
     failedTitle: 'Couldn’t finish the download',
