@@ -6,7 +6,8 @@ afterEach(() => jest.useRealTimers());
 /** Starts a pull and feeds it one read every 100 ms. */
 function feedReads(strengthsDbm: number[]) {
   const onBeep = jest.fn();
-  const radar = createRadar(onBeep);
+  const radar = createRadar();
+  radar.subscribeToBeeps(onBeep);
   const pull = radar.startPull();
   for (const rssiDbm of strengthsDbm) {
     pull.onTag({ epc: 'ABCD', rssiDbm });

@@ -1,5 +1,7 @@
+import EventEmitter from 'eventemitter3';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Unsubscribe } from '../shared/services/types';
 import type { PullListener } from './radio';
 
 const MIN_RSSI_DBM = -80;
@@ -7,6 +9,8 @@ const MAX_RSSI_DBM = -30;
 const SMOOTHING_READ_COUNT = 5;
 /** No packet says that a tag is out of range. */
 export const SIGNAL_TIMEOUT_MS = 1_000;
+const NEAR_LEVEL = 35;
+const VERY_CLOSE_LEVEL = 70;
 const PUBLISH_INTERVAL_MS = 100;
 const SLOWEST_BEEP_INTERVAL_MS = 1_000;
 const FASTEST_BEEP_INTERVAL_MS = 100;
@@ -20,6 +24,7 @@ export interface RadarState {
 export interface Radar {
   store: StoreApi<RadarState>;
   startPull(): PullListener;
+  subscribeToBeeps(listener: () => void): Unsubscribe;
 }
 
 export function getSignalLevel(rssiDbm: number): number {
@@ -32,7 +37,18 @@ export function getBeepIntervalMs(level: number): number {
   return SLOWEST_BEEP_INTERVAL_MS * (FASTEST_BEEP_INTERVAL_MS / SLOWEST_BEEP_INTERVAL_MS) ** (level / 100);
 }
 
-export function createRadar(onBeep: () => void): Radar {
+export function getProximity({
+  isSearching,
+  level,
+}: RadarState): 'idle' | 'noSignal' | 'far' | 'near' | 'veryClose' {
+  if (!isSearching) return 'idle';
+  if (level === null) return 'noSignal';
+  if (level >= VERY_CLOSE_LEVEL) return 'veryClose';
+  return level >= NEAR_LEVEL ? 'near' : 'far';
+}
+
+export function createRadar(): Radar {
+  const events = new EventEmitter<{ beep: [] }>();
   const store = createStore<RadarState>(() => ({ isSearching: false, level: null }));
 
   function startPull(): PullListener {
@@ -48,7 +64,7 @@ export function createRadar(onBeep: () => void): Radar {
     );
 
     function playBeeps(): void {
-      onBeep();
+      events.emit('beep');
       beepTimer = setTimeout(playBeeps, getBeepIntervalMs(getLevel()));
     }
 
@@ -75,5 +91,12 @@ export function createRadar(onBeep: () => void): Radar {
     };
   }
 
-  return { store, startPull };
+  return {
+    store,
+    startPull,
+    subscribeToBeeps(listener) {
+      events.on('beep', listener);
+      return () => events.off('beep', listener);
+    },
+  };
 }

@@ -3,7 +3,7 @@ import type { ReaderFault } from './rfidReader';
 export const READ_RANGES = ['short', 'medium', 'long'] as const;
 export type ReadRange = (typeof READ_RANGES)[number];
 
-export const LOW_BATTERY_PERCENT = 20;
+const LOW_BATTERY_PERCENT = 20;
 
 export interface ReaderIdentity {
   deviceId: string;
@@ -32,4 +32,8 @@ export interface ReaderState extends ReaderSettings {
   batteryPercent: number | null;
   /** Cleared by the next trigger pull and by a disconnect. */
   fault: ReaderFault | null;
+}
+
+export function isBatteryLow(batteryPercent: number | null): boolean {
+  return batteryPercent !== null && batteryPercent <= LOW_BATTERY_PERCENT;
 }

@@ -20,7 +20,7 @@ export interface TagCollector {
   store: StoreApi<SweepState>;
   /** Each pull adds to the tags of the earlier ones. Calls `finishPull` at the cap. */
   startPull(finishPull: () => void): PullListener;
-  setPhase(phase: 'waiting' | 'preview'): void;
+  setPhase: (phase: 'waiting' | 'preview') => void;
 }
 
 /** Takes in every read synchronously and publishes to the screen on a timer. */

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
+import { useServices } from '../shared/services/ServicesContext';
 import type { RadioClaim } from './radio';
 import { useReaderManager } from './ReaderContext';
 import type { InventoryOptions } from './rfidReader';
@@ -8,6 +9,7 @@ import type { InventoryOptions } from './rfidReader';
 /** Claims the trigger while the screen is focused and `options` is not null. `onPull` need not be stable. */
 export function useRadio(options: InventoryOptions | null, onPull: RadioClaim['onPull']): void {
   const manager = useReaderManager();
+  const { system } = useServices();
   const isFocused = useIsFocused();
   const handlePull = useEffectEvent(onPull);
   const powerDbm = options?.powerDbm;
@@ -15,9 +17,15 @@ export function useRadio(options: InventoryOptions | null, onPull: RadioClaim['o
 
   useEffect(() => {
     if (!isFocused || powerDbm === undefined) return undefined;
-    return manager.claimRadio({
+    const releaseRadio = manager.claimRadio({
       options: { powerDbm, targetEpc },
       onPull: (finishPull) => handlePull(finishPull),
     });
-  }, [manager, isFocused, powerDbm, targetEpc]);
+    // The user works the trigger and does not touch the screen, which would otherwise lock.
+    const releaseScreen = system.keepScreenAwake();
+    return () => {
+      releaseRadio();
+      releaseScreen();
+    };
+  }, [manager, system, isFocused, powerDbm, targetEpc]);
 }

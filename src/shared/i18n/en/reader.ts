@@ -1,1 +1,80 @@
-export const reader = {} as const;
+export const reader = {
+  title: 'RFID reader',
+  connection: {
+    unpaired: 'Not paired',
+    bluetoothOff: 'Bluetooth is off',
+    permissionDenied: 'Bluetooth access is off',
+    connecting: 'Connecting…',
+    connected: 'Connected',
+    lost: 'Connection lost',
+  },
+  batteryPercent: '{{percent}}%',
+  batteryLabel: 'Battery {{percent}}%',
+  lowBattery: { title: 'Reader battery low.', message: 'Charge it or swap the battery soon.' },
+  faults: {
+    overheated: { title: 'The reader is too hot.', message: 'Let it cool for a minute, then try again.' },
+    battery: { title: 'Reader battery fault.', message: 'Take the battery out and put it back in.' },
+    radio: { title: 'The reader stopped.', message: 'Move it away from metal and pull the trigger again.' },
+  },
+  reconnectHints: {
+    bluetoothOff: { title: 'Bluetooth is off.', message: 'Turn it on and the reader reconnects by itself.' },
+    permissionDenied: { title: 'Bluetooth access is off.', message: 'Allow it to use the reader.' },
+    lost: { title: 'Connection lost.', message: 'Keep the reader on and nearby. It reconnects by itself.' },
+  },
+  required: {
+    title: 'No reader connected',
+    message: 'This needs an RFID handheld.',
+    action: 'Pair a reader',
+    settingsAction: 'Reader settings',
+  },
+  access: {
+    off: {
+      title: 'Bluetooth is off',
+      message: 'Turn it on in your phone’s settings. The search starts by itself.',
+    },
+    unsupported: {
+      title: 'No Bluetooth on this phone',
+      message: 'You can still scan with the camera or type codes.',
+    },
+    deniedTitle: 'Bluetooth access is off',
+    deniedBluetooth: 'Allow Bluetooth for Roadcase in your phone’s settings.',
+    deniedNearbyDevices: 'Allow “Nearby devices” for Roadcase in your phone’s settings.',
+    deniedLocation: 'This version of Android needs the Location permission to find Bluetooth readers.',
+  },
+  search: {
+    searching: { title: 'Searching for readers…', message: 'Switch the reader on and keep it close.' },
+    noneFound: {
+      title: 'No readers found',
+      message: 'Hold the reader’s Bluetooth button for 3 seconds, until its light flashes slowly.',
+    },
+    failed: { title: 'The search didn’t work', message: 'Check that Bluetooth and Location are on.' },
+    again: 'Search again',
+    nearby: 'Nearby readers',
+    hint: 'The name ends with the last six characters of the reader’s Bluetooth address.',
+  },
+  signal: {
+    strong: 'Strong signal · {{rssiDbm}} dBm',
+    fair: 'Fair signal · {{rssiDbm}} dBm',
+    weak: 'Weak signal · {{rssiDbm}} dBm',
+  },
+  pair: {
+    action: 'Pair',
+    actionLabel: 'Pair {{name}}',
+    connecting: 'Connecting to {{name}}…',
+    connectingHint: 'This takes a few seconds.',
+    failedTitle: 'Couldn’t connect to {{name}}.',
+    failedMessage: 'Check that no other phone is using it, then try again.',
+  },
+  range: {
+    title: 'Read range',
+    hint: 'Applies to sweeps. Single reads always use low power.',
+    short: { title: 'Short', subtitle: 'One case or shelf' },
+    medium: { title: 'Medium', subtitle: 'A pallet or a bay' },
+    long: { title: 'Long', subtitle: 'A whole truck or aisle' },
+  },
+  unpair: {
+    action: 'Unpair',
+    title: 'Unpair {{name}}?',
+    message: 'This phone stops connecting to it. You can pair it again at any time.',
+  },
+} as const;

@@ -1,0 +1,83 @@
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Item } from '../../domain/records';
+import { searchItems } from '../../domain/search';
+import { CardList } from '../../shared/components/CardList';
+import { EmptyState } from '../../shared/components/EmptyState';
+import { Header } from '../../shared/components/Header';
+import { IconButton } from '../../shared/components/IconButton';
+import { ItemIconTile } from '../../shared/components/ItemIconTile';
+import { ItemStatusChip } from '../../shared/components/ItemStatusChip';
+import { ListRow } from '../../shared/components/ListRow';
+import { NoResultsState } from '../../shared/components/NoResultsState';
+import { Screen } from '../../shared/components/Screen';
+import { SearchField } from '../../shared/components/SearchField';
+import { useRecords } from '../../sync/hooks';
+import { describeItem } from './describeItem';
+
+interface ItemPickerProps {
+  title: string;
+  onPick: (item: Item) => void;
+  onScan: () => void;
+  onBack: () => void;
+}
+
+/** A full screen that searches the catalogue. */
+export function ItemPicker({ title, onPick, onScan, onBack }: ItemPickerProps): ReactElement {
+  const { t } = useTranslation('locate');
+  const [typedQuery, setTypedQuery] = useState('');
+  const query = useDeferredValue(typedQuery).trim();
+  const items = useRecords((view) => searchItems(view, query), [query]);
+  const sections = useMemo(() => [{ key: 'items', rows: items }], [items]);
+
+  // A keyboard-mode barcode scanner types the code and then presses Enter.
+  function pickOnlyMatch(): void {
+    const [item, otherItem] = items;
+    if (item && !otherItem && query === typedQuery.trim()) onPick(item);
+  }
+
+  const scanButton = (
+    <IconButton icon="line-scan" variant="onBrand" accessibilityLabel={t('picker.scan')} onPress={onScan} />
+  );
+  const emptyState = query ? (
+    <NoResultsState query={query} />
+  ) : (
+    <EmptyState
+      icon="package-variant-closed"
+      title={t('picker.emptyTitle')}
+      message={t('picker.emptyMessage')}
+    />
+  );
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <Header title={title} onBack={onBack} right={scanButton}>
+          <SearchField
+            value={typedQuery}
+            onChangeText={setTypedQuery}
+            onSubmitEditing={pickOnlyMatch}
+            placeholder={t('picker.searchPlaceholder')}
+          />
+        </Header>
+      }
+    >
+      <CardList
+        key={query}
+        sections={sections}
+        getRowKey={(item) => item.id}
+        empty={emptyState}
+        renderRow={(item) => (
+          <ListRow
+            title={item.name}
+            subtitle={describeItem(item)}
+            left={<ItemIconTile item={item} />}
+            right={<ItemStatusChip status={item.status} />}
+            onPress={() => onPick(item)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
