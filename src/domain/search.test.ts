@@ -1,5 +1,5 @@
 import { createItem, createView } from '../../dev/testing/factories';
-import { searchItems } from './search';
+import { filterItems, searchItems } from './search';
 
 const NO_CODES = { qrCode: null, nfcUid: null, rfidEpc: null };
 const ITEMS = [
@@ -36,4 +36,8 @@ it('follows renamed, added and removed items', () => {
   const items = [createItem({ id: 'cable', name: 'Zip ties' }), createItem({ id: 'lamp', name: 'Lamp' })];
   view.applyChanges({ saved: { items }, removedIds: { items: ['top-8'] } });
   expect(searchIds('', view)).toEqual(['lamp', 'wash', 'top-12', 'cable']);
+});
+
+it('filters a given list in its own order', () => {
+  expect(filterItems([...ITEMS].reverse(), 'TOP audio').map(({ id }) => id)).toEqual(['top-8', 'top-12']);
 });

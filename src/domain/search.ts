@@ -1,7 +1,13 @@
 import { foldText } from '../shared/utils/foldText';
 import type { Item } from './records';
 import type { RecordView } from './recordView';
-import { getSearchIndex, type SearchEntry, type SearchField, type SearchIndex } from './searchIndex';
+import {
+  createEntries,
+  getSearchIndex,
+  type SearchEntry,
+  type SearchField,
+  type SearchIndex,
+} from './searchIndex';
 
 /** A shorter term, such as the 12 of "array 12", would occur in most tag ids by chance. */
 const TAG_ID_TERM = /^[0-9a-f]{4,}$/;
@@ -45,4 +51,11 @@ export function searchItems(view: RecordView, query: string): Item[] {
   const [firstTerm, ...otherTerms] = parseTerms(query).sort((left, right) => right.length - left.length);
   const candidates = firstTerm === undefined ? index.entries : findEntries(index, firstTerm);
   return otherTerms.reduce(filterEntries, candidates).map((entry) => entry.item);
+}
+
+/** Matches as `searchItems` does and keeps the order of `items`. It builds no index, so it suits a short list. */
+export function filterItems(items: readonly Item[], query: string): Item[] {
+  const terms = parseTerms(query);
+  if (terms.length === 0) return [...items];
+  return terms.reduce(filterEntries, createEntries(items)).map((entry) => entry.item);
 }

@@ -30,7 +30,7 @@ export interface SearchIndex {
 
 const indexesByView = new WeakMap<RecordView, SearchIndex>();
 
-function createEntries(items: readonly Item[]): SearchEntry[] {
+export function createEntries(items: readonly Item[]): SearchEntry[] {
   // Many units share a name or a category, and folding is the costly step on Hermes.
   const foldedTexts = new Map<string, string>();
   function foldSharedText(text: string): string {
