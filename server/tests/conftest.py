@@ -7,6 +7,7 @@ from fastapi.testclient import TestClient
 from sqlmodel import Session
 
 from dev.temporary_database import create_temporary_database
+from roadcase.auth import passwords
 from roadcase.database import create_database_engine
 from roadcase.main import create_app
 from roadcase.settings import Settings
@@ -19,6 +20,13 @@ class RecordingMailer:
 
     async def send_message(self, message):
         self.messages.append(message)
+
+
+@pytest.fixture(scope="session", autouse=True)
+def _use_fast_password_hashes():
+    with pytest.MonkeyPatch.context() as patch:
+        patch.setattr(passwords, "_context", passwords._context.copy(bcrypt_sha256__rounds=4))
+        yield
 
 
 @pytest.fixture(scope="session")

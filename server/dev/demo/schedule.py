@@ -51,7 +51,7 @@ HOTEL = Venue("Grand Meridian Ballroom", "45 Queen's Parade", "Goods lift in the
 PARK = Venue("Castle Green", "Castle Street", "Vehicle gate by the bandstand", 51.4558, -2.5881)
 THEATRE = Venue("Old Foundry Theatre", "18 Anvil Street", "Stage door on Cooper's Alley")
 
-# 48 lines
+
 CONCERT_KIT = {
     "Digital mixer": 1,
     "Projector": 1,
@@ -65,14 +65,14 @@ CONCERT_KIT = {
     "Wireless mic rack": 1,
     "LED wash": 8,
 }
-# 126 lines
+
 CONFERENCE_KIT = {
     "Conference audio trunk": 1,
     "Digital mixer": 1,
     "Powered speaker": 8,
     "Wireless mic rack": 2,
     "Followspot": 2,
-    "Profile spot": 12,
+    "Profile spot": 13,
     "Lighting console": 1,
     "LED panel case": 4,
     "Camera case": 1,

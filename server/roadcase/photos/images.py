@@ -17,6 +17,21 @@ JPEG_QUALITY = 85
 _decoder_slots = threading.BoundedSemaphore(2)
 
 
+def _encode_without_metadata(image: Image.Image) -> bytes:
+    orientation = image.getexif().get(ExifTags.Base.Orientation)
+    image.thumbnail((MAX_STORED_EDGE_PIXELS, MAX_STORED_EDGE_PIXELS))
+    pixels = image.convert("RGBA")
+    # A new image inherits no EXIF, XMP or comment from the source.
+    flattened = Image.new("RGB", pixels.size, "white")
+    flattened.paste(pixels, mask=pixels)
+    # Transposing the source would serialise all of its EXIF, which fails if any tag is corrupt.
+    if isinstance(orientation, int):
+        flattened.getexif()[ExifTags.Base.Orientation] = orientation
+    output = io.BytesIO()
+    ImageOps.exif_transpose(flattened).save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()
+
+
 def convert_to_jpeg(source: BinaryIO) -> bytes:
     """Return `source` as an upright, downscaled JPEG that holds pixels and no metadata.
 
@@ -28,22 +43,10 @@ def convert_to_jpeg(source: BinaryIO) -> bytes:
             # `open` reads only the header, so this check precedes any decoding.
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise too_many_pixels
-            image.thumbnail((MAX_STORED_EDGE_PIXELS, MAX_STORED_EDGE_PIXELS))
-            orientation = image.getexif().get(ExifTags.Base.Orientation)
-            pixels = image.convert("RGBA")
+            return _encode_without_metadata(image)
     except Image.DecompressionBombError as error:
         raise too_many_pixels from error
     # Pillow's decoders report a malformed file with any of these types.
     except (IndexError, OSError, SyntaxError, ValueError) as error:
         message = "file is not a complete JPEG, PNG or WebP image."
         raise ApiError(422, "invalid_image", message) from error
-
-    # A new image inherits no EXIF, XMP or comment from the source.
-    flattened = Image.new("RGB", pixels.size, "white")
-    flattened.paste(pixels, mask=pixels)
-    # Transposing the source would serialise all of its EXIF, which fails if any tag is corrupt.
-    if isinstance(orientation, int):
-        flattened.getexif()[ExifTags.Base.Orientation] = orientation
-    output = io.BytesIO()
-    ImageOps.exif_transpose(flattened).save(output, "JPEG", quality=JPEG_QUALITY)
-    return output.getvalue()

@@ -5,7 +5,6 @@ import pytest
 from fastapi.testclient import TestClient
 
 from dev.mailers import extract_code
-from roadcase.auth import passwords
 from roadcase.auth.passwords import hash_password
 
 PASSWORD = secrets.token_urlsafe(12)
@@ -40,13 +39,6 @@ class AuthClient:
         headers = {"Authorization": f"Bearer {token}"}
         status_code = self.http.get("/sync/pull?since=0", headers=headers).status_code
         return {200: True, 401: False}[status_code]
-
-
-@pytest.fixture(scope="package", autouse=True)
-def use_fast_password_hashes():
-    with pytest.MonkeyPatch.context() as patch:
-        patch.setattr(passwords, "_context", passwords._context.copy(bcrypt_sha256__rounds=4))
-        yield
 
 
 @pytest.fixture
