@@ -13,8 +13,8 @@ MAX_PIXEL_COUNT = 25_000_000
 MAX_STORED_EDGE_PIXELS = 2048
 JPEG_QUALITY = 85
 
-# A decoded image takes up to 100 MB, so the number in memory at once is bounded.
-_decoder_slots = threading.BoundedSemaphore(2)
+# Converting the largest image takes about 300 MB, so a worker converts one at a time.
+_conversion_lock = threading.Lock()
 
 
 def _encode_without_metadata(image: Image.Image) -> bytes:
@@ -39,7 +39,7 @@ def convert_to_jpeg(source: BinaryIO) -> bytes:
     """
     too_many_pixels = ApiError(413, "photo_too_large", f"file exceeds {MAX_PIXEL_COUNT} pixels.")
     try:
-        with _decoder_slots, Image.open(source, formats=ACCEPTED_FORMATS) as image:
+        with _conversion_lock, Image.open(source, formats=ACCEPTED_FORMATS) as image:
             # `open` reads only the header, so this check precedes any decoding.
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise too_many_pixels
