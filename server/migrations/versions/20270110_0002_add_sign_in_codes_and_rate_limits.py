@@ -1,7 +1,7 @@
 """Add sign-in codes and rate limits"""
 
 import sqlalchemy as sa
-import sqlmodel
+import sqlmodel.sql.sqltypes
 from alembic import op
 
 revision = "0002"
