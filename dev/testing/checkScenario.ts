@@ -25,7 +25,9 @@ export function createEventTarget(stage: CheckStage): EventTarget {
   return { kind: 'event', eventId: 'event-1', stage };
 }
 
-export function createScenarioRecords(scenarioItems: ScenarioItem[]): Pick<RecordSet, 'events' | 'items' | 'lines'> {
+export function createScenarioRecords(
+  scenarioItems: ScenarioItem[],
+): Pick<RecordSet, 'events' | 'items' | 'lines'> {
   return {
     events: [createEvent(), createEvent({ id: 'event-2', name: 'Founders Summit' })],
     items: scenarioItems.map(({ stage, otherStage, ...fields }) => {
@@ -43,13 +45,18 @@ export function createCheckScenario(
   scenarioItems: ScenarioItem[],
   { role = 'warehouse', ...records }: Partial<RecordSet> & { role?: Role } = {},
 ): CheckScenario {
-  const runner = createPlanRunner({ ...createScenarioRecords(scenarioItems), ...records }, createUser({ role }));
+  const runner = createPlanRunner(
+    { ...createScenarioRecords(scenarioItems), ...records },
+    createUser({ role }),
+  );
   return {
     ...runner,
     scanItem: (target, itemId) =>
       runner.runAction((context) => planScan(context, target, { code: itemId.toUpperCase(), method: 'qr' })),
     checkItems(target, requests) {
-      const checkRequests = requests.map((request) => (typeof request === 'string' ? toCheckRequest(request) : request));
+      const checkRequests = requests.map((request) =>
+        typeof request === 'string' ? toCheckRequest(request) : request,
+      );
       return runner.runAction((context) => planChecks(context, target, checkRequests, 'manual'));
     },
     getStage: (itemId, eventId = 'event-1') => runner.view.getLine(eventId, itemId)?.stage,

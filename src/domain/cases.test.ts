@@ -1,6 +1,12 @@
 import type { CheckScenario, ScenarioItem } from '../../dev/testing/checkScenario';
 import { createCheckScenario, createEventTarget } from '../../dev/testing/checkScenario';
-import { evaluateCaseContents, getCaseRequests, isTickedByDefault, listCaseContents, shouldOpenCase } from './cases';
+import {
+  evaluateCaseContents,
+  getCaseRequests,
+  isTickedByDefault,
+  listCaseContents,
+  shouldOpenCase,
+} from './cases';
 import type { CheckTarget } from './evaluateScan';
 import { evaluateItem } from './evaluateScan';
 import { getCaseProgress } from './progress';
@@ -28,7 +34,10 @@ describe('a case read', () => {
     [undefined, 'pending', true],
     [undefined, undefined, false],
   ] as const)('with the case %s and its child %s opens Case view: %s', (stage, childStage, expected) => {
-    const { view } = createCheckScenario([{ ...RACK, stage }, { id: 'mic', caseId: 'rack', stage: childStage }]);
+    const { view } = createCheckScenario([
+      { ...RACK, stage },
+      { id: 'mic', caseId: 'rack', stage: childStage },
+    ]);
 
     expect(shouldOpenCase(view, LOAD, evaluateItem(view, LOAD, view.getItem('rack')!))).toBe(expected);
   });
@@ -44,11 +53,18 @@ describe('Check all contents', () => {
 
     checkContents(scenario, LOAD);
 
-    expect(getCaseProgress(scenario.view, 'event-1', 'rack', 'load')).toEqual({ doneCount: 2, totalCount: 2 });
+    expect(getCaseProgress(scenario.view, 'event-1', 'rack', 'load')).toEqual({
+      doneCount: 2,
+      totalCount: 2,
+    });
   });
 
   it('leaves an unticked row alone', () => {
-    const scenario = createCheckScenario([RACK, { id: 'a', caseId: 'rack', stage: 'pending' }, { id: 'b', caseId: 'rack', stage: 'pending' }]);
+    const scenario = createCheckScenario([
+      RACK,
+      { id: 'a', caseId: 'rack', stage: 'pending' },
+      { id: 'b', caseId: 'rack', stage: 'pending' },
+    ]);
 
     checkContents(scenario, LOAD, ({ item }) => item.id !== 'b');
 
@@ -81,7 +97,12 @@ describe('Check all contents', () => {
 
     const { skipped } = checkContents(scenario, createEventTarget('return'));
 
-    expect(['rack', 'a', 'b', 'c'].map((id) => scenario.getStage(id))).toEqual(['returned', 'returned', 'returned', 'picked']);
+    expect(['rack', 'a', 'b', 'c'].map((id) => scenario.getStage(id))).toEqual([
+      'returned',
+      'returned',
+      'returned',
+      'picked',
+    ]);
     expect(skipped).toMatchObject([{ kind: 'notDispatched', item: { id: 'c' } }]);
   });
 
@@ -99,7 +120,10 @@ describe('Check all contents', () => {
 });
 
 it('lists the contents of cases that contain each other once', () => {
-  const { view } = createCheckScenario([{ ...RACK, caseId: 'pouch' }, { id: 'pouch', isCase: true, caseId: 'rack' }]);
+  const { view } = createCheckScenario([
+    { ...RACK, caseId: 'pouch' },
+    { id: 'pouch', isCase: true, caseId: 'rack' },
+  ]);
 
   expect(listCaseContents(view, 'rack')).toMatchObject([{ item: { id: 'pouch' }, depth: 0 }]);
 });

@@ -46,7 +46,10 @@ describe('planSaveDispatch', () => {
   });
 
   it("splits a large dispatch after the movement and keeps each item's scans together", () => {
-    const items = Array.from({ length: 700 }, (_, index) => ({ id: `item-${index}`, stage: 'loaded' as const }));
+    const items = Array.from({ length: 700 }, (_, index) => ({
+      id: `item-${index}`,
+      stage: 'loaded' as const,
+    }));
 
     const { operations } = saveDispatch(items).scenario;
 
@@ -64,10 +67,15 @@ describe('isMovementOverdue', () => {
   it('starts at local midnight after the expected date', () => {
     const view = createView({ items: [createItem({ status: 'out' })] });
 
-    expect([-1, 0].map((offsetMs) => isMovementOverdue(view, movement, localMidnightMs + offsetMs))).toEqual([false, true]);
+    expect([-1, 0].map((offsetMs) => isMovementOverdue(view, movement, localMidnightMs + offsetMs))).toEqual([
+      false,
+      true,
+    ]);
   });
 
   it.each(['lost', 'written_off'] as const)('ignores an item that is %s', (status) => {
-    expect(isMovementOverdue(createView({ items: [createItem({ status })] }), movement, localMidnightMs)).toBe(false);
+    expect(
+      isMovementOverdue(createView({ items: [createItem({ status })] }), movement, localMidnightMs),
+    ).toBe(false);
   });
 });

@@ -33,7 +33,9 @@ describe('planReportIncident', () => {
   });
 
   it('saves an incident without an item', () => {
-    expect(reportIncident({ itemId: null, category: 'safety' }).view.getIncidents()).toMatchObject([{ itemId: null }]);
+    expect(reportIncident({ itemId: null, category: 'safety' }).view.getIncidents()).toMatchObject([
+      { itemId: null },
+    ]);
   });
 
   it.each<[Partial<IncidentForm>, object]>([

@@ -27,7 +27,11 @@ describe('groupLines', () => {
   ])('on %s has Pending %j and Checked %j', (stage, pending, checked) => {
     const groups = groupLines(orderLines(createScenario().view, 'event-1'), stage);
 
-    expect([groups.pending, groups.checked, groups.returned].map(getIds)).toEqual([pending, checked, ['returned']]);
+    expect([groups.pending, groups.checked, groups.returned].map(getIds)).toEqual([
+      pending,
+      checked,
+      ['returned'],
+    ]);
   });
 });
 
@@ -53,9 +57,17 @@ describe('updateOrderedLines', () => {
   it('sorts again after an item is renamed', () => {
     const { view } = createScenario();
     const previous = orderLines(view, 'event-1');
-    view.applyChanges({ saved: { items: [createItem({ id: 'picked', name: 'Zoom lens' })] }, removedIds: {} });
+    view.applyChanges({
+      saved: { items: [createItem({ id: 'picked', name: 'Zoom lens' })] },
+      removedIds: {},
+    });
 
-    expect(getIds(updateOrderedLines(view, 'event-1', previous).byName)).toEqual(['pending', 'loaded', 'returned', 'picked']);
+    expect(getIds(updateOrderedLines(view, 'event-1', previous).byName)).toEqual([
+      'pending',
+      'loaded',
+      'returned',
+      'picked',
+    ]);
   });
 
   it('equals a full sort after any sequence of checks', () => {
@@ -64,11 +76,17 @@ describe('updateOrderedLines', () => {
     const getTimes = (entries: readonly LineEntry[]) => entries.map(({ line }) => line.updatedAt);
     fc.assert(
       fc.property(checks, (sequence) => {
-        const items = itemIds.map((id) => ({ id, stage: id === 'unlisted' ? undefined : ('pending' as const) }));
+        const items = itemIds.map((id) => ({
+          id,
+          stage: id === 'unlisted' ? undefined : ('pending' as const),
+        }));
         const scenario = createCheckScenario(items, { role: 'lead' });
         let lines = orderLines(scenario.view, 'event-1');
         for (const [stage, ids] of sequence) {
-          scenario.checkItems(createEventTarget(stage), ids.map((itemId) => ({ kind: 'add', itemId })));
+          scenario.checkItems(
+            createEventTarget(stage),
+            ids.map((itemId) => ({ kind: 'add', itemId })),
+          );
           lines = updateOrderedLines(scenario.view, 'event-1', lines);
         }
 
@@ -100,10 +118,13 @@ describe('progress', () => {
     [[0, 0, 2, 0], 'load', ['pick', 'load']],
     [[0, 0, 1, 1], 'return', ['pick', 'load']],
     [[1, 0, 0, 1], 'return', ['return']],
-  ] as const)('with stage counts %j is at %s and has completed %j', ([pending, picked, loaded, returned], stage, completeStages) => {
-    const counts = { pending, picked, loaded, returned };
+  ] as const)(
+    'with stage counts %j is at %s and has completed %j',
+    ([pending, picked, loaded, returned], stage, completeStages) => {
+      const counts = { pending, picked, loaded, returned };
 
-    expect(getCurrentStage(counts)).toBe(stage);
-    expect(CHECK_STAGES.filter((candidate) => isStageComplete(counts, candidate))).toEqual(completeStages);
-  });
+      expect(getCurrentStage(counts)).toBe(stage);
+      expect(CHECK_STAGES.filter((candidate) => isStageComplete(counts, candidate))).toEqual(completeStages);
+    },
+  );
 });

@@ -3,9 +3,12 @@ import { createOrder } from '../../dev/testing/factories';
 import { evaluateMaintenanceRead, listItemsInMaintenance, planCloseOrders } from './maintenance';
 
 function createScenario() {
-  return createCheckScenario([{ id: 'item-1', stage: 'pending', status: 'in_maintenance' }, { id: 'item-2' }], {
-    orders: [createOrder(), createOrder({ id: 'order-2' })],
-  });
+  return createCheckScenario(
+    [{ id: 'item-1', stage: 'pending', status: 'in_maintenance' }, { id: 'item-2' }],
+    {
+      orders: [createOrder(), createOrder({ id: 'order-2' })],
+    },
+  );
 }
 
 it('lists an item with several open orders once', () => {
@@ -19,7 +22,9 @@ it.each([
   ['ITEM-2', 'otherItem'],
   ['ITEM-3', 'unknown'],
 ])("evaluates %s for item-1's return as %s", (code, expectedKind) => {
-  expect(evaluateMaintenanceRead(createScenario().view, 'item-1', { code, method: 'qr' }).kind).toBe(expectedKind);
+  expect(evaluateMaintenanceRead(createScenario().view, 'item-1', { code, method: 'qr' }).kind).toBe(
+    expectedKind,
+  );
 });
 
 describe('planCloseOrders', () => {
@@ -39,7 +44,10 @@ describe('planCloseOrders', () => {
 
     scenario.runAction((context) => planCloseOrders(context, ['order-1'], 'repaired'));
 
-    expect([scenario.view.getOrder('order-2')?.status, scenario.getStatus('item-1')]).toEqual(['open', 'in_maintenance']);
+    expect([scenario.view.getOrder('order-2')?.status, scenario.getStatus('item-1')]).toEqual([
+      'open',
+      'in_maintenance',
+    ]);
   });
 
   it('writes nothing for an order that is already closed', () => {

@@ -5,7 +5,11 @@ const REPORT = { eventId: 'event-1', itemId: 'mixer', description: 'Not returned
 const AFTER_EVENT_MS = Date.parse('2027-03-15T00:00:00.000Z');
 
 it('lists only loaded lines as missing', () => {
-  const { view } = createCheckScenario([{ id: 'a', stage: 'picked' }, { id: 'b', stage: 'loaded' }, { id: 'c', stage: 'returned' }]);
+  const { view } = createCheckScenario([
+    { id: 'a', stage: 'picked' },
+    { id: 'b', stage: 'loaded' },
+    { id: 'c', stage: 'returned' },
+  ]);
 
   expect(listMissingItems(view, 'event-1')).toMatchObject([{ item: { id: 'b' } }]);
 });
@@ -16,16 +20,21 @@ describe('planReportLost', () => {
 
     scenario.runAction((context) => planReportLost(context, REPORT));
 
-    expect(scenario.view.getIncidents()).toMatchObject([{ ...REPORT, category: 'loss', neverReturned: true }]);
+    expect(scenario.view.getIncidents()).toMatchObject([
+      { ...REPORT, category: 'loss', neverReturned: true },
+    ]);
     expect(scenario.getStatus('mixer')).toBe('lost');
   });
 
-  it.each([{ stage: 'returned' }, { stage: 'loaded', status: 'lost' }] as const)('writes nothing for %j', (fields) => {
-    const scenario = createCheckScenario([{ id: 'mixer', ...fields }]);
+  it.each([{ stage: 'returned' }, { stage: 'loaded', status: 'lost' }] as const)(
+    'writes nothing for %j',
+    (fields) => {
+      const scenario = createCheckScenario([{ id: 'mixer', ...fields }]);
 
-    expect(scenario.runAction((context) => planReportLost(context, REPORT))).toBe(false);
-    expect(scenario.operations).toEqual([]);
-  });
+      expect(scenario.runAction((context) => planReportLost(context, REPORT))).toBe(false);
+      expect(scenario.operations).toEqual([]);
+    },
+  );
 });
 
 describe('listEventsWithGearOut', () => {
@@ -37,7 +46,9 @@ describe('listEventsWithGearOut', () => {
       { id: 'd', otherStage: 'loaded', status: 'written_off' },
     ]);
 
-    expect(listEventsWithGearOut(view, AFTER_EVENT_MS)).toMatchObject([{ event: { id: 'event-1' }, itemCount: 2 }]);
+    expect(listEventsWithGearOut(view, AFTER_EVENT_MS)).toMatchObject([
+      { event: { id: 'event-1' }, itemCount: 2 },
+    ]);
   });
 
   it('omits an event that has not ended', () => {

@@ -13,7 +13,9 @@ describe('a read on an event', () => {
     scenario.scanItem(PICK, 'mixer');
 
     expect(scenario.getStage('mixer')).toBe('picked');
-    expect(scenario.getScans()).toMatchObject([{ itemId: 'mixer', eventId: 'event-1', stage: 'pick', method: 'qr' }]);
+    expect(scenario.getScans()).toMatchObject([
+      { itemId: 'mixer', eventId: 'event-1', stage: 'pick', method: 'qr' },
+    ]);
   });
 
   it.each(['picked', 'loaded', 'returned'] as const)('writes nothing for a pick of a %s line', (stage) => {
@@ -66,7 +68,9 @@ describe('a read on an event', () => {
   });
 
   it("dates a scan after the item's last status change when the clock is behind", () => {
-    const scenario = createCheckScenario([{ id: 'mixer', stage: 'loaded', statusChangedAt: '2030-01-01T00:00:00.000Z' }]);
+    const scenario = createCheckScenario([
+      { id: 'mixer', stage: 'loaded', statusChangedAt: '2030-01-01T00:00:00.000Z' },
+    ]);
 
     scenario.scanItem(RETURN, 'mixer');
 
@@ -75,15 +79,25 @@ describe('a read on an event', () => {
 });
 
 describe.each(['in_maintenance', 'written_off'] as const)('an item that is %s', (status) => {
-  it.each([PICK, LOAD, { kind: 'dispatchDraft', itemIds: new Set<string>() } as const])('is refused on %j', (target) => {
-    const scenario = createCheckScenario([{ id: 'mixer', stage: 'pending', status }]);
+  it.each([PICK, LOAD, { kind: 'dispatchDraft', itemIds: new Set<string>() } as const])(
+    'is refused on %j',
+    (target) => {
+      const scenario = createCheckScenario([{ id: 'mixer', stage: 'pending', status }]);
 
-    expect(scenario.scanItem(target, 'mixer').evaluation).toMatchObject({ kind: 'blocked', status });
-    expect(scenario.operations).toEqual([]);
-  });
+      expect(scenario.scanItem(target, 'mixer').evaluation).toMatchObject({ kind: 'blocked', status });
+      expect(scenario.operations).toEqual([]);
+    },
+  );
 
   it('is refused by Add anyway and Swap', () => {
-    const scenario = createCheckScenario([{ id: 'listed', stage: 'pending' }, { id: 'a', status }, { id: 'b', status }], { role: 'lead' });
+    const scenario = createCheckScenario(
+      [
+        { id: 'listed', stage: 'pending' },
+        { id: 'a', status },
+        { id: 'b', status },
+      ],
+      { role: 'lead' },
+    );
 
     const { skipped } = scenario.checkItems(PICK, [
       { kind: 'add', itemId: 'a' },
@@ -116,7 +130,9 @@ describe('an item on another job', () => {
     const movements = [createMovement({ itemIds: ['mixer'] })];
     const scenario = createCheckScenario([{ id: 'mixer', stage: 'pending' }], { movements });
 
-    expect(scenario.scanItem(PICK, 'mixer').checked[0]?.conflictingJobs.map(getJobName)).toEqual(['Studio B']);
+    expect(scenario.scanItem(PICK, 'mixer').checked[0]?.conflictingJobs.map(getJobName)).toEqual([
+      'Studio B',
+    ]);
   });
 
   it('is returned there by the operation that loads it', () => {
@@ -125,7 +141,12 @@ describe('an item on another job', () => {
     scenario.scanItem(LOAD, 'mixer');
 
     expect(scenario.operations).toMatchObject([
-      { scanEvents: [{ stage: 'return', eventId: 'event-2' }, { stage: 'load', eventId: 'event-1' }] },
+      {
+        scanEvents: [
+          { stage: 'return', eventId: 'event-2' },
+          { stage: 'load', eventId: 'event-1' },
+        ],
+      },
     ]);
     expect([scenario.getStage('mixer', 'event-2'), scenario.getStatus('mixer')]).toEqual(['returned', 'out']);
   });
@@ -154,11 +175,17 @@ describe('returns outside one event', () => {
   const movements = [createMovement({ itemIds: ['cable'] })];
 
   it('finds the job of each item in a mixed return', () => {
-    const scenario = createCheckScenario([{ id: 'mixer', otherStage: 'loaded' }, { id: 'cable' }, { id: 'spare' }], { movements });
+    const scenario = createCheckScenario(
+      [{ id: 'mixer', otherStage: 'loaded' }, { id: 'cable' }, { id: 'spare' }],
+      { movements },
+    );
 
     const { checked, skipped } = scenario.checkItems({ kind: 'anyReturn' }, ['mixer', 'cable', 'spare']);
 
-    expect(checked.map(({ returnsFrom }) => returnsFrom.map(getJobName))).toEqual([['Founders Summit'], ['Studio B']]);
+    expect(checked.map(({ returnsFrom }) => returnsFrom.map(getJobName))).toEqual([
+      ['Founders Summit'],
+      ['Studio B'],
+    ]);
     expect(skipped).toMatchObject([{ kind: 'notOut' }]);
     expect(scenario.getStage('mixer', 'event-2')).toBe('returned');
     expect(scenario.view.getMovement('movement-1')?.status).toBe('closed');

@@ -3,7 +3,13 @@ import { createPlanRunner } from '../../dev/testing/planRunner';
 import type { ItemForm } from './registration';
 import { planAttachCode, planRegisterItem } from './registration';
 
-const FORM: ItemForm = { name: ' Haze machine ', category: 'Effects', code: '04:a7:1c', codeType: 'nfc', isCase: false };
+const FORM: ItemForm = {
+  name: ' Haze machine ',
+  category: 'Effects',
+  code: '04:a7:1c',
+  codeType: 'nfc',
+  isCase: false,
+};
 
 describe('planRegisterItem', () => {
   it('creates an item with a normalised code in an empty catalogue', () => {
@@ -47,13 +53,18 @@ describe('planAttachCode', () => {
 
     runner.runAction((context) => planAttachCode(context, 'item-1', { code: 'NEW', codeType: 'qr' }));
 
-    expect(['ITEM-1', 'NEW'].map((code) => runner.view.getItemByCode(code)?.id)).toEqual([undefined, 'item-1']);
+    expect(['ITEM-1', 'NEW'].map((code) => runner.view.getItemByCode(code)?.id)).toEqual([
+      undefined,
+      'item-1',
+    ]);
   });
 
   it("refuses another item's code", () => {
     const runner = createPlanRunner({ items: [createItem(), createItem({ id: 'item-2' })] });
 
-    const result = runner.runAction((context) => planAttachCode(context, 'item-1', { code: 'ITEM-2', codeType: 'qr' }));
+    const result = runner.runAction((context) =>
+      planAttachCode(context, 'item-1', { code: 'ITEM-2', codeType: 'qr' }),
+    );
 
     expect(result).toMatchObject({ errors: { code: { kind: 'codeInUse', item: { id: 'item-2' } } } });
   });

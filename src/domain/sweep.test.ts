@@ -10,7 +10,9 @@ const LOAD = createEventTarget('load');
 
 /** Each item's EPC is its id in upper case. */
 function sweepTags(items: ScenarioItem[], target: CheckTarget, epcs: string[]) {
-  const scenario = createCheckScenario(items.map((item) => ({ ...item, qrCode: null, rfidEpc: item.id.toUpperCase() })));
+  const scenario = createCheckScenario(
+    items.map((item) => ({ ...item, qrCode: null, rfidEpc: item.id.toUpperCase() })),
+  );
   return { scenario, preview: previewSweep(scenario.view, createUser(), target, epcs) };
 }
 
@@ -19,7 +21,12 @@ const getIds = (rows: { item: Item }[]) => rows.map(({ item }) => item.id);
 describe('previewSweep', () => {
   it('puts each tag in one of five groups', () => {
     const { preview } = sweepTags(
-      [{ id: 'a', stage: 'pending' }, { id: 'b', stage: 'picked' }, { id: 'c' }, { id: 'd', stage: 'pending', status: 'written_off' }],
+      [
+        { id: 'a', stage: 'pending' },
+        { id: 'b', stage: 'picked' },
+        { id: 'c' },
+        { id: 'd', stage: 'pending', status: 'written_off' },
+      ],
       PICK,
       ['A', 'B', 'C', 'D', 'E'],
     );
@@ -30,14 +37,25 @@ describe('previewSweep', () => {
   });
 
   it("counts a case's tag for the case alone", () => {
-    const { preview } = sweepTags([{ id: 'a', isCase: true, stage: 'pending' }, { id: 'b', caseId: 'a', stage: 'pending' }], PICK, ['A']);
+    const { preview } = sweepTags(
+      [
+        { id: 'a', isCase: true, stage: 'pending' },
+        { id: 'b', caseId: 'a', stage: 'pending' },
+      ],
+      PICK,
+      ['A'],
+    );
 
     expect(getIds(preview.willCheck)).toEqual(['a']);
   });
 
   it('lists likely strays first on Loading, with their reasons', () => {
     const { preview } = sweepTags(
-      [{ id: 'a', stage: 'picked' }, { id: 'b', stage: 'pending' }, { id: 'c', stage: 'picked', otherStage: 'loaded' }],
+      [
+        { id: 'a', stage: 'picked' },
+        { id: 'b', stage: 'pending' },
+        { id: 'c', stage: 'picked', otherStage: 'loaded' },
+      ],
       LOAD,
       ['A', 'B', 'C'],
     );
@@ -62,7 +80,11 @@ describe('previewSweep', () => {
   });
 
   it('pairs each unlisted item with its own pending line that the sweep did not read', () => {
-    const { preview } = sweepTags([{ id: 'a', stage: 'pending' }, { id: 'b', stage: 'pending' }, { id: 'c' }, { id: 'd' }], PICK, ['A', 'C', 'D']);
+    const { preview } = sweepTags(
+      [{ id: 'a', stage: 'pending' }, { id: 'b', stage: 'pending' }, { id: 'c' }, { id: 'd' }],
+      PICK,
+      ['A', 'C', 'D'],
+    );
 
     expect(preview.swaps).toMatchObject([{ item: { id: 'c' }, replacedItem: { id: 'b' } }]);
   });
@@ -70,7 +92,14 @@ describe('previewSweep', () => {
 
 describe('confirming a sweep', () => {
   it('writes no duplicate for a line that changed after the preview', () => {
-    const { scenario, preview } = sweepTags([{ id: 'a', stage: 'pending' }, { id: 'b', stage: 'pending' }], PICK, ['A', 'B']);
+    const { scenario, preview } = sweepTags(
+      [
+        { id: 'a', stage: 'pending' },
+        { id: 'b', stage: 'pending' },
+      ],
+      PICK,
+      ['A', 'B'],
+    );
     scenario.checkItems(PICK, ['a']);
 
     scenario.checkItems(PICK, getSweepRequests(preview, getIds(preview.willCheck)));
@@ -80,7 +109,12 @@ describe('confirming a sweep', () => {
 
   it('writes the ticked rows and the swaps in one operation', () => {
     const { scenario, preview } = sweepTags(
-      [{ id: 'a', stage: 'pending' }, { id: 'b', stage: 'pending' }, { id: 'c', stage: 'pending' }, { id: 'd' }],
+      [
+        { id: 'a', stage: 'pending' },
+        { id: 'b', stage: 'pending' },
+        { id: 'c', stage: 'pending' },
+        { id: 'd' },
+      ],
       PICK,
       ['A', 'B', 'D'],
     );
@@ -88,7 +122,12 @@ describe('confirming a sweep', () => {
     scenario.checkItems(PICK, getSweepRequests(preview, ['a'], preview.swaps));
 
     expect(scenario.operations).toHaveLength(1);
-    expect(['a', 'b', 'c', 'd'].map((id) => scenario.getStage(id))).toEqual(['picked', 'pending', undefined, 'picked']);
+    expect(['a', 'b', 'c', 'd'].map((id) => scenario.getStage(id))).toEqual([
+      'picked',
+      'pending',
+      undefined,
+      'picked',
+    ]);
   });
 
   it('records a lost item outside the event as found', () => {

@@ -36,17 +36,25 @@ describe('planUndo', () => {
   it('restores the line that a swap replaced', () => {
     const scenario = createCheckScenario([{ id: 'listed', stage: 'pending' }, { id: 'spare' }]);
 
-    undoResult(scenario, scenario.checkItems(PICK, [{ kind: 'swap', itemId: 'spare', replacedItemId: 'listed' }]));
+    undoResult(
+      scenario,
+      scenario.checkItems(PICK, [{ kind: 'swap', itemId: 'spare', replacedItemId: 'listed' }]),
+    );
 
     expect([scenario.getStage('listed'), scenario.getStage('spare')]).toEqual(['pending', undefined]);
   });
 
   it('reopens a dispatch', () => {
-    const scenario = createCheckScenario([{ id: 'cable', status: 'out' }], { movements: [createMovement({ itemIds: ['cable'] })] });
+    const scenario = createCheckScenario([{ id: 'cable', status: 'out' }], {
+      movements: [createMovement({ itemIds: ['cable'] })],
+    });
 
     undoResult(scenario, scenario.scanItem({ kind: 'anyReturn' }, 'cable'));
 
-    expect([scenario.view.getMovement('movement-1')?.status, scenario.getStatus('cable')]).toEqual(['open', 'out']);
+    expect([scenario.view.getMovement('movement-1')?.status, scenario.getStatus('cable')]).toEqual([
+      'open',
+      'out',
+    ]);
   });
 
   it('leaves a found item found', () => {
@@ -78,7 +86,10 @@ describe('planUndo', () => {
   });
 
   it("skips a line that another user's scan now determines", () => {
-    const scenario = createCheckScenario([{ id: 'mixer', stage: 'pending' }, { id: 'cable', stage: 'pending' }]);
+    const scenario = createCheckScenario([
+      { id: 'mixer', stage: 'pending' },
+      { id: 'cable', stage: 'pending' },
+    ]);
     const result = scenario.checkItems(PICK, ['mixer', 'cable']);
     const lines = [createLine({ itemId: 'mixer', stage: 'picked', updatedBy: 'user-2' })];
     scenario.view.applyChanges({ saved: { lines }, removedIds: {} });

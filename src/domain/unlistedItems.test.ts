@@ -35,7 +35,10 @@ describe('options for an unlisted item', () => {
   );
 
   it('offers to replace a unit in maintenance before one in stock', () => {
-    const options = getSpareOptions([LISTED, { id: 'broken', stage: 'pending', status: 'in_maintenance' }, SPARE], 'lead');
+    const options = getSpareOptions(
+      [LISTED, { id: 'broken', stage: 'pending', status: 'in_maintenance' }, SPARE],
+      'lead',
+    );
 
     expect(options.swap?.replacedItem.id).toBe('broken');
   });
@@ -54,7 +57,9 @@ describe('Add anyway', () => {
 
     scenario.checkItems(PICK, [{ kind: 'add', itemId: 'spare' }]);
 
-    expect(scenario.operations).toMatchObject([{ pickLines: [{ id: 'event-1:spare' }], scanEvents: [{ stage: 'pick' }] }]);
+    expect(scenario.operations).toMatchObject([
+      { pickLines: [{ id: 'event-1:spare' }], scanEvents: [{ stage: 'pick' }] },
+    ]);
     expect(scenario.getStage('spare')).toBe('picked');
   });
 

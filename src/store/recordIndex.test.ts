@@ -4,9 +4,15 @@ import type { RecordChanges } from '../domain/records';
 describe('RecordIndex', () => {
   it('follows a merged item and omits it from the catalogue and the codes', () => {
     const item = createItem();
-    const view = createView({ items: [item, createItem({ id: 'item-2', qrCode: 'ITEM-1', mergedIntoId: 'item-1' })] });
+    const view = createView({
+      items: [item, createItem({ id: 'item-2', qrCode: 'ITEM-1', mergedIntoId: 'item-1' })],
+    });
 
-    expect([view.getItem('item-2'), view.getItemByCode('ITEM-1'), ...view.getItems()]).toEqual([item, item, item]);
+    expect([view.getItem('item-2'), view.getItemByCode('ITEM-1'), ...view.getItems()]).toEqual([
+      item,
+      item,
+      item,
+    ]);
   });
 
   it('keeps a code whose new owner arrives before the previous owner loses it', () => {
@@ -38,7 +44,12 @@ describe('RecordIndex', () => {
 
   it('rolls back an insert, an update and a removal with the inverse changes', () => {
     const view = createView({ items: [createItem()], lines: [createLine()] });
-    const getState = () => [view.getItems(), view.getItemByCode('ITEM-1'), view.getItemLines('item-1'), view.getItemMovements('item-1')];
+    const getState = () => [
+      view.getItems(),
+      view.getItemByCode('ITEM-1'),
+      view.getItemLines('item-1'),
+      view.getItemMovements('item-1'),
+    ];
     const expectedState = getState();
     const changes: RecordChanges = {
       saved: { items: [createItem({ qrCode: 'OTHER' })], movements: [createMovement()] },

@@ -1,0 +1,117 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { LineEntry } from '../../domain/lineGroups';
+import { countStages, getProgress } from '../../domain/progress';
+import type { Event } from '../../domain/records';
+import { useScanCheck } from '../../scanner/check/useScanCheck';
+import { ScannerLayout } from '../../scanner/input/ScannerLayout';
+import { SearchField } from '../../shared/components/SearchField';
+import type { CheckStage } from '../../shared/scanTypes';
+import { SyncBanner } from '../../sync/components/SyncBanner';
+import { useRecords } from '../../sync/hooks';
+import { CheckHeader } from './CheckHeader';
+import { styles } from './CheckLayout.styles';
+import { LineDetailsSheet } from './LineDetailsSheet';
+import { StageListContext } from './StageListContext';
+import { StageTabs } from './StageTabs';
+import { useOrderedLines } from './useOrderedLines';
+
+interface CheckLayoutProps {
+  event: Event;
+  stage: CheckStage;
+  onSelectStage: (stage: CheckStage) => void;
+  onBack: () => void;
+  children: ReactNode;
+}
+
+/** What the three tabs share: the scanner, the header, the search and the line details. */
+export function CheckLayout({
+  event,
+  stage,
+  onSelectStage,
+  onBack,
+  children,
+}: CheckLayoutProps): ReactElement {
+  const eventId = event.id;
+  const { t } = useTranslation('materialCheck');
+  const target = useMemo(() => ({ kind: 'event', eventId, stage }) as const, [eventId, stage]);
+  const scanCheck = useScanCheck(target);
+  const lines = useOrderedLines(eventId);
+  const counts = useRecords((view) => countStages(view.getEventLines(eventId)), [eventId]);
+  /** Null while the search field is closed. */
+  const [query, setQuery] = useState<string | null>(null);
+  const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
+  const selectedLine = useRecords(
+    (view) => (selectedItemId === null ? undefined : view.getLine(eventId, selectedItemId)),
+    [eventId, selectedItemId],
+  );
+  const selectLine = useCallback(({ line }: LineEntry) => setSelectedItemId(line.itemId), []);
+
+  const progress = getProgress(counts, stage);
+  const summary = t(`progress.${stage}`, { ...progress });
+  const ratio = progress.totalCount === 0 ? 0 : progress.doneCount / progress.totalCount;
+
+  function selectStage(nextStage: CheckStage): void {
+    // A prompt that is still open would act on the previous stage.
+    scanCheck.scannerProps.scanFeedback.clearFeedback();
+    onSelectStage(nextStage);
+  }
+
+  return (
+    <ScannerLayout
+      {...scanCheck.scannerProps}
+      title={event.name}
+      summary={summary}
+      progress={ratio}
+      isPaused={selectedLine !== undefined}
+      header={
+        <CheckHeader
+          title={event.name}
+          stage={stage}
+          progress={progress}
+          ratio={ratio}
+          isSearchOpen={query !== null}
+          onToggleSearch={() => setQuery(query === null ? '' : null)}
+          onBack={onBack}
+        />
+      }
+      footer={<StageTabs stage={stage} counts={counts} onSelect={selectStage} />}
+    >
+      <SyncBanner />
+      {query !== null && (
+        <View style={styles.search}>
+          <SearchField
+            autoFocus
+            value={query}
+            onChangeText={setQuery}
+            placeholder={t('search.placeholder')}
+          />
+        </View>
+      )}
+      <StageListContext
+        value={{
+          eventId,
+          stage,
+          lines,
+          counts,
+          query: query ?? '',
+          onSelectLine: selectLine,
+          onSelectStage: selectStage,
+        }}
+      >
+        {children}
+      </StageListContext>
+      {selectedLine && (
+        <LineDetailsSheet
+          line={selectedLine}
+          target={target}
+          scanCheck={scanCheck}
+          onClose={() => setSelectedItemId(null)}
+        />
+      )}
+    </ScannerLayout>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getDisplayCode } from '../../domain/codes';
+import type { LineEntry } from '../../domain/lineGroups';
+import { getLineGroupName } from '../../domain/lineGroups';
+import type { Progress } from '../../domain/progress';
+import { getCaseProgress } from '../../domain/progress';
+import { joinParts } from '../../scanner/check/checkText';
+import { ItemIconTile } from '../../shared/components/ItemIconTile';
+import { ListRow } from '../../shared/components/ListRow';
+import type { CheckStage } from '../../shared/scanTypes';
+import { useRecords } from '../../sync/hooks';
+import { LineStatus } from './LineStatus';
+import { useDescribeLastScan } from './useDescribeLastScan';
+
+const TILE_TONES = { pending: undefined, checked: 'success', returned: 'info' } as const;
+
+interface LineRowProps {
+  entry: LineEntry;
+  stage: CheckStage;
+  nowMs: number;
+  onPress: (entry: LineEntry) => void;
+}
+
+function ItemLineRow({
+  entry,
+  stage,
+  nowMs,
+  onPress,
+  contents,
+}: LineRowProps & { contents?: Progress }): ReactElement {
+  const { line, item } = entry;
+  const { t } = useTranslation(['materialCheck', 'common']);
+  const describeLastScan = useDescribeLastScan();
+  const groupName = getLineGroupName(line, stage);
+  const code = getDisplayCode(item);
+  const hasOpenContents = contents !== undefined && contents.doneCount < contents.totalCount;
+
+  let detail = groupName === 'pending' ? item.category : describeLastScan(line, nowMs);
+  if (hasOpenContents) detail = t(`caseProgress.${stage}`, { ...contents });
+
+  return (
+    <ListRow
+      testID={`line-${groupName}-${code ?? item.id}`}
+      title={item.name}
+      subtitle={joinParts([code, detail])}
+      left={<ItemIconTile item={item} tone={TILE_TONES[groupName]} />}
+      right={<LineStatus entry={entry} stage={stage} />}
+      accessibilityLabel={joinParts([
+        item.name,
+        code,
+        t(`common:lineStage.${line.stage}`),
+        t(`common:itemStatus.${item.status}`),
+        detail,
+      ])}
+      onPress={() => onPress(entry)}
+    />
+  );
+}
+
+/** Unlike other rows, a case's row changes when a different line does. */
+function CaseLineRow(props: LineRowProps): ReactElement {
+  const { entry, stage } = props;
+  const contents = useRecords(
+    (view) => getCaseProgress(view, entry.line.eventId, entry.item.id, stage),
+    [entry, stage],
+  );
+  return <ItemLineRow {...props} contents={contents} />;
+}
+
+export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement {
+  return props.entry.item.isCase ? <CaseLineRow {...props} /> : <ItemLineRow {...props} />;
+});

@@ -1,0 +1,19 @@
+import { createContext } from 'react';
+
+import type { LineEntry, OrderedLines } from '../../domain/lineGroups';
+import type { StageCounts } from '../../domain/progress';
+import type { CheckStage } from '../../shared/scanTypes';
+
+export interface StageListState {
+  eventId: string;
+  /** The selected tab. */
+  stage: CheckStage;
+  lines: OrderedLines;
+  counts: StageCounts;
+  query: string;
+  onSelectLine: (entry: LineEntry) => void;
+  onSelectStage: (stage: CheckStage) => void;
+}
+
+export const StageListContext = createContext<StageListState | null>(null);
+StageListContext.displayName = 'StageListContext';

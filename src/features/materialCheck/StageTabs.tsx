@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { StageCounts } from '../../domain/progress';
+import { getProgress } from '../../domain/progress';
+import { CHECK_STAGES } from '../../domain/stages';
+import { Text } from '../../shared/components/Text';
+import { Touchable } from '../../shared/components/Touchable';
+import type { CheckStage } from '../../shared/scanTypes';
+import { createStyles } from '../../shared/theme/createStyles';
+import { sizes, spacing } from '../../shared/theme/tokens';
+
+interface StageTabsProps {
+  stage: CheckStage;
+  counts: StageCounts;
+  onSelect: (stage: CheckStage) => void;
+}
+
+export function StageTabs({ stage: selectedStage, counts, onSelect }: StageTabsProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.tabs}>
+      {CHECK_STAGES.map((stage) => {
+        const isSelected = stage === selectedStage;
+        const { doneCount, totalCount } = getProgress(counts, stage);
+        return (
+          <Touchable
+            key={stage}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onSelect(stage)}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+          >
+            <Text
+              isCentered
+              isTabular
+              variant={isSelected ? 'rowTitle' : 'body'}
+              color={isSelected ? 'primary' : 'textSecondary'}
+              style={styles.label}
+            >
+              {t(`checkStage.${stage}`)} {doneCount}/{totalCount}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  tabs: { flexDirection: 'row' },
+  tab: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderBottomWidth: 3,
+    borderBottomColor: 'transparent',
+  },
+  selectedTab: { borderBottomColor: colors.primary },
+  label: { fontSize: 14 },
+}));
