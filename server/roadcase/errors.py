@@ -1,5 +1,6 @@
 """Errors that reach a client, and the handlers that turn them into `ErrorResponse`."""
 
+import logging
 from collections.abc import Mapping
 from http import HTTPStatus
 from typing import Any
@@ -15,6 +16,8 @@ from roadcase.enums import RejectionReason
 from roadcase.wire import WireModel
 
 RETRY_HEADERS = {"Retry-After": "1"}
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorResponse(WireModel):
@@ -74,6 +77,7 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
-    async def handle_database_error(_request: Request, _error: Exception) -> JSONResponse:
+    async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
+        logger.warning("Returning 503: %s", getattr(error, "orig", error))
         message = "The database is busy or unreachable. Retry the request."
         return build_error_response(ApiError(503, "database_unavailable", message, RETRY_HEADERS))

@@ -13,11 +13,12 @@ from roadcase.versioning import CompanyWrite, begin_write
 RETENTION_PERIOD = timedelta(days=60)
 ARCHIVE_LOCK_TIMEOUT_MS = 5000
 
-# A lost or written-off item no longer counts as out.
+# A lost or written-off item no longer counts as out. With NOT EXISTS in place of the count, the
+# planner reads the lines of every event.
 IS_ARCHIVABLE = """
     NOT is_archived AND NOT is_cancelled AND end_at < now() - :retention_period
-    AND NOT EXISTS (
-        SELECT FROM pick_lines JOIN items ON items.id = pick_lines.item_id
+    AND 0 = (
+        SELECT count(*) FROM pick_lines JOIN items ON items.id = pick_lines.item_id
         WHERE event_id = events.id AND stage = 'loaded'
           AND items.status NOT IN ('lost', 'written_off')
     )

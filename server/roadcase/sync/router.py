@@ -1,9 +1,10 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
+from sqlmodel import Session
 
 from roadcase.auth.dependencies import CurrentUser
-from roadcase.database import EngineDep, SessionDep
+from roadcase.database import EngineDep
 from roadcase.errors import ApiError, describe_errors
 from roadcase.sync import live
 from roadcase.sync.pull import read_changes
@@ -18,8 +19,8 @@ router = APIRouter(prefix="/sync", tags=["sync"], responses=describe_errors(401)
 router.include_router(live.router)
 
 
-@router.post("/push", responses=describe_errors(400, 413))
-def push_operations(body: PushRequest, user: CurrentUser, session: SessionDep) -> PushResponse:
+@router.post("/push")
+def push_operations(body: PushRequest, user: CurrentUser, engine: EngineDep) -> PushResponse:
     """Applies the operations in order, each whole or not at all. A repeat changes nothing."""
     if body.user_id != user.id:
         raise ApiError(401, "user_mismatch", "userId does not match the token.")
@@ -27,7 +28,9 @@ def push_operations(body: PushRequest, user: CurrentUser, session: SessionDep) -
     if record_count > MAX_RECORD_COUNT:
         message = f"The push has {record_count} records; the limit is {MAX_RECORD_COUNT}."
         raise ApiError(413, "too_many_records", message)
-    return PushResponse(results=apply_push(session, user, body.device_id, body.operations))
+    # SessionDep would add two switches of thread to the most frequent request.
+    with Session(engine) as session:
+        return PushResponse(results=apply_push(session, user, body.device_id, body.operations))
 
 
 @router.get("/pull", response_model=PullResponse)
