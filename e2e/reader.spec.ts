@@ -64,9 +64,9 @@ test.describe('pairing', () => {
     await phone.navigate('ReaderPairing');
     await expect(phone.getText('Bluetooth is off')).toBeVisible();
     await phone.control(({ reader }) => reader.setBluetoothState('on'));
-    await expect(phone.getText('Strong signal · -54 dBm')).toBeVisible();
+    await expect(phone.getText('Strong signal (-54 dBm)')).toBeVisible();
     await phone.control(({ reader }) => reader.setAdvertisedRssi(-85));
-    await expect(phone.getText('Weak signal · -85 dBm')).toBeVisible();
+    await expect(phone.getText('Weak signal (-85 dBm)')).toBeVisible();
 
     await phone.control(({ reader }) => reader.setRefusingConnections(true));
     await phone.getButton(PAIR_BUTTON_NAME).click();

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { BusyState } from '../../rfid/components/BusyState';
 import type { NearbyReader } from '../../rfid/discovery';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { IconTile } from '../../shared/components/IconTile';
@@ -26,22 +27,20 @@ function getSignalStrength(rssiDbm: number): keyof typeof SIGNAL_ICONS {
   return rssiDbm >= FAIR_SIGNAL_DBM ? 'fair' : 'weak';
 }
 
-export function NearbyReaderList({ onPair }: { onPair: (reader: NearbyReader) => void }): ReactElement {
+export function NearbyReaderList({
+  onPair,
+}: {
+  onPair: (reader: NearbyReader) => Promise<void>;
+}): ReactElement {
   const { t } = useTranslation('reader');
   const { colors } = useTheme();
   const { status, readers, restartSearch } = useNearbyReaders();
 
   if (readers.length === 0) {
-    const isSearching = status === 'searching';
-    return (
-      <EmptyState
-        icon={isSearching ? 'bluetooth-audio' : 'access-point-off'}
-        tone={isSearching ? 'info' : 'warning'}
-        title={t(`search.${status}.title`)}
-        message={t(`search.${status}.message`)}
-        action={isSearching ? undefined : { label: t('search.again'), onPress: restartSearch }}
-      />
-    );
+    const texts = { title: t(`search.${status}.title`), message: t(`search.${status}.message`) };
+    if (status === 'searching') return <BusyState {...texts} icon="bluetooth-audio" />;
+    const action = { label: t('search.again'), onPress: restartSearch };
+    return <EmptyState {...texts} icon="access-point-off" tone="warning" action={action} />;
   }
 
   return (

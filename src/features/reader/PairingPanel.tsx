@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BusyState } from '../../rfid/components/BusyState';
 import { useReaderManager } from '../../rfid/ReaderContext';
 import type { ReaderIdentity } from '../../rfid/readerState';
 import { useScanCue } from '../../scanner/input/useScanCue';
 import { Banner } from '../../shared/components/Banner';
-import { EmptyState } from '../../shared/components/EmptyState';
 import { NearbyReaderList } from './NearbyReaderList';
 
 interface PairingAttempt {
@@ -19,9 +19,9 @@ export function PairingPanel(): ReactElement {
   const playCue = useScanCue();
   const [attempt, setAttempt] = useState<PairingAttempt | null>(null);
 
-  function pairReader(reader: ReaderIdentity): void {
+  function pairReader(reader: ReaderIdentity): Promise<void> {
     setAttempt({ name: reader.name, hasFailed: false });
-    manager.pair(reader).then(
+    return manager.pair(reader).then(
       () => playCue('success'),
       () => setAttempt({ name: reader.name, hasFailed: true }),
     );
@@ -29,9 +29,8 @@ export function PairingPanel(): ReactElement {
 
   if (attempt && !attempt.hasFailed) {
     return (
-      <EmptyState
+      <BusyState
         icon="bluetooth-connect"
-        tone="info"
         title={t('pair.connecting', { name: attempt.name })}
         message={t('pair.connectingHint')}
       />

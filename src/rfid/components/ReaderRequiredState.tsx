@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../shared/components/EmptyState';
 import { useReaderState } from '../ReaderContext';
+import { BusyState } from './BusyState';
 
 /** Stands in for content that needs a connected reader. */
 export function ReaderRequiredState(): ReactElement {
@@ -14,9 +15,8 @@ export function ReaderRequiredState(): ReactElement {
 
   if (connection === 'connecting') {
     return (
-      <EmptyState
+      <BusyState
         icon="bluetooth-connect"
-        tone="info"
         title={t('connection.connecting')}
         message={t('pair.connectingHint')}
       />

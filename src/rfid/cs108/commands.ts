@@ -54,6 +54,11 @@ export const ABORT_COMMAND = expectResponse(
   FIRMWARE_TIMEOUT_MS,
 );
 
+export const TRIGGER_STATE_COMMAND = expectResponse(
+  createCommand(MODULE.notification, EVENT_CODE.triggerState),
+  'triggerState',
+);
+
 /** The response to the leading abort proves that the RFID module is running. */
 export const SETUP_COMMANDS = [
   ABORT_COMMAND,
@@ -64,7 +69,7 @@ export const SETUP_COMMANDS = [
     'commandEnd',
     FIRMWARE_TIMEOUT_MS,
   ),
-  expectResponse(createCommand(MODULE.notification, EVENT_CODE.triggerState), 'triggerState'),
+  TRIGGER_STATE_COMMAND,
   expectResponse(createCommand(MODULE.notification, EVENT_CODE.battery), 'battery'),
   createCommand(MODULE.notification, EVENT_CODE.startBatteryReports),
 ];

@@ -85,6 +85,17 @@ it('emits one release when the reader reports it twice', async () => {
   expect(on.trigger.mock.calls).toEqual([[true], [false]]);
 });
 
+it('ignores a repeated release that arrives during the next pull, but not the end of that pull', async () => {
+  const { controls, wire, on } = await connectReader();
+  [true, false, true].forEach(controls.setTrigger);
+  wire.notify(encodeReaderFrame(EVENT_CODE.triggerReleased));
+  await jest.advanceTimersByTimeAsync(0);
+  expect(on.trigger).toHaveBeenLastCalledWith(true);
+  controls.setTrigger(false);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(on.trigger.mock.calls.flat()).toEqual([true, false, true, false]);
+});
+
 it('writes the select mask in EPC order', async () => {
   const { reader, wire } = await connectReader();
   await reader.prepareInventory({ powerDbm: 30, targetEpc: '111122223333' });

@@ -11,6 +11,7 @@ import {
   POWER_CYCLE_COMMANDS,
   SETUP_COMMANDS,
   START_INVENTORY_COMMAND,
+  TRIGGER_STATE_COMMAND,
 } from './commands';
 import { createCs108Decoder, type Cs108Event } from './decoder';
 import { BATTERY_FAULT_MILLIVOLTS, CS108_PROFILE } from './protocol';
@@ -19,6 +20,8 @@ export const POWER_ON_DELAY_MS = 3_000;
 /** The vendor requires this delay between aborting an inventory and reconfiguring. A restart needs none. */
 export const RECONFIGURATION_DELAY_MS = 2_000;
 
+/** The reader repeats a release about 500 ms later, by which time the next pull can have begun. */
+const REPEATED_RELEASE_WINDOW_MS = 1_000;
 const OVERTEMPERATURE_STATUSES = [0x0305, 0x0306, 0x0307, 0x0308];
 
 function createCs108Reader(ble: BleTransport, deviceId: string): RfidReader {
@@ -31,6 +34,23 @@ function createCs108Reader(ble: BleTransport, deviceId: string): RfidReader {
   let isInventoryRunning = false;
   let appliedOptions: InventoryOptions | null = null;
   let lastAbortTimeMs = -Infinity;
+  let lastReleaseTimeMs = -Infinity;
+
+  function setTriggerPressed(isPressed: boolean): void {
+    if (isPressed === isTriggerPressed) return;
+    isTriggerPressed = isPressed;
+    if (!isPressed) lastReleaseTimeMs = Date.now();
+    events.emit('trigger', isPressed);
+  }
+
+  /** A release that may repeat the previous one is checked against the trigger's actual state. */
+  function handleRelease(): void {
+    const isAmbiguous = isTriggerPressed && Date.now() - lastReleaseTimeMs < REPEATED_RELEASE_WINDOW_MS;
+    if (!isAmbiguous) return setTriggerPressed(false);
+    runOperation((channel) => channel.sendCommands([TRIGGER_STATE_COMMAND])).catch(() =>
+      setTriggerPressed(false),
+    );
+  }
 
   function handleEvent(event: Cs108Event): void {
     link?.channel.handleEvent(event);
@@ -38,11 +58,10 @@ function createCs108Reader(ble: BleTransport, deviceId: string): RfidReader {
       // The reader's select mask lets other tags through, so the host compares the EPC too.
       const isExpected = (appliedOptions?.targetEpc ?? event.epc) === event.epc;
       if (isInventoryRunning && isExpected) events.emit('tag', { epc: event.epc, rssiDbm: event.rssiDbm });
+    } else if (event.type === 'trigger' && !event.isPressed) {
+      handleRelease();
     } else if (event.type === 'trigger' || event.type === 'triggerState') {
-      // The reader can report one release twice.
-      if (event.isPressed === isTriggerPressed) return;
-      isTriggerPressed = event.isPressed;
-      events.emit('trigger', isTriggerPressed);
+      setTriggerPressed(event.isPressed);
     } else if (event.type === 'battery') {
       if (event.millivolts === BATTERY_FAULT_MILLIVOLTS) events.emit('fault', 'battery');
       else events.emit('battery', getBatteryPercent(event.millivolts, isInventoryRunning));

@@ -53,9 +53,9 @@ export const reader = {
     hint: 'The name ends with the last six characters of the reader’s Bluetooth address.',
   },
   signal: {
-    strong: 'Strong signal · {{rssiDbm}} dBm',
-    fair: 'Fair signal · {{rssiDbm}} dBm',
-    weak: 'Weak signal · {{rssiDbm}} dBm',
+    strong: 'Strong signal ({{rssiDbm}} dBm)',
+    fair: 'Fair signal ({{rssiDbm}} dBm)',
+    weak: 'Weak signal ({{rssiDbm}} dBm)',
   },
   pair: {
     action: 'Pair',
