@@ -1,0 +1,26 @@
+import type { TFunction } from 'i18next';
+
+import type { ItemField } from '../../domain/registration';
+import type { FieldError } from '../../domain/validation';
+import { describeItem } from '../../scanner/check/checkText';
+
+export type ItemsTranslator = TFunction<['items', 'common']>;
+
+export function describeFieldError(
+  t: ItemsTranslator,
+  field: ItemField,
+  error: FieldError | undefined,
+): string | undefined {
+  switch (error?.kind) {
+    case undefined:
+      return undefined;
+    case 'tooLong':
+      return t('errors.tooLong', { maxLength: error.maxLength });
+    case 'notHexadecimal':
+      return t('errors.notHexadecimal');
+    case 'codeInUse':
+      return t('errors.codeInUse', { item: describeItem(error.item) });
+    default:
+      return t(`errors.required.${field}`);
+  }
+}
