@@ -1,5 +1,6 @@
 """Lines that phones add to an event: Add anyway and Swap."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -69,19 +70,16 @@ REMOVE_LINES_OF_REVERSED_SCANS = """
     WHERE scan.id = ANY(:scan_ids) AND scan.company_id = :company_id
       AND line.event_id = scan.event_id AND line.item_id = scan.item_id
       AND line.operation_id = scan.operation_id AND line.stage = 'pending'
-    RETURNING line.event_id, line.replaces_item_id AS item_id
+    RETURNING line.event_id, line.replaces_item_id
 """
 
 # Two phones can swap different units for one line. The line returns when neither swap remains.
 RESTORE_REPLACED_LINES = """
-    UPDATE pick_lines AS line SET is_removed = false, version = :version
-    FROM json_populate_recordset(NULL::pick_lines, :rows) AS replaced
-    WHERE line.event_id = replaced.event_id AND line.item_id = replaced.item_id
-      AND NOT EXISTS (
-          SELECT FROM pick_lines AS swap
-          WHERE swap.event_id = line.event_id AND swap.replaces_item_id = line.item_id
-            AND NOT swap.is_removed
-      )
+    UPDATE pick_lines SET is_removed = false, version = :version
+    WHERE event_id = :event_id AND item_id = ANY(:item_ids) AND item_id NOT IN (
+        SELECT replaces_item_id FROM pick_lines
+        WHERE event_id = :event_id AND replaces_item_id IS NOT NULL AND NOT is_removed
+    )
 """
 
 
@@ -105,9 +103,9 @@ def add_lines(
 
 def remove_added_lines(write: CompanyWrite, reversed_scan_ids: Sequence[UUID]) -> None:
     """Remove lines that only the reversed scans held, and restore the lines that they replaced."""
-    removed_lines = write.execute_sql(
-        REMOVE_LINES_OF_REVERSED_SCANS, scan_ids=list(reversed_scan_ids)
-    ).mappings()
-    replaced_lines = [dict(line) for line in removed_lines if line["item_id"]]
-    if replaced_lines:
-        write.execute_sql(RESTORE_REPLACED_LINES, rows=encode_rows(replaced_lines))
+    replaced_ids_by_event = defaultdict(list)
+    for line in write.execute_sql(REMOVE_LINES_OF_REVERSED_SCANS, scan_ids=list(reversed_scan_ids)):
+        if line.replaces_item_id:
+            replaced_ids_by_event[line.event_id].append(line.replaces_item_id)
+    for event_id, item_ids in replaced_ids_by_event.items():
+        write.execute_sql(RESTORE_REPLACED_LINES, event_id=event_id, item_ids=item_ids)

@@ -20,6 +20,8 @@ from roadcase.sync.broadcaster import Subscription, VersionBroadcaster
 UNAUTHORIZED_CLOSE_CODE = 4401
 FIRST_MESSAGE_TIMEOUT_SECONDS = 10
 TOKEN_CHECK_INTERVAL_SECONDS = 30
+# Without it, n scanning phones cause n * n messages. A burst still ends with its latest version.
+MIN_SEND_INTERVAL_SECONDS = 0.1
 
 router = APIRouter()
 
@@ -43,6 +45,7 @@ async def receive_message(websocket: WebSocket) -> str | bytes:
 async def send_versions(websocket: WebSocket, subscription: Subscription) -> None:
     while True:
         await websocket.send_json({"version": await subscription.wait_for_version()})
+        await asyncio.sleep(MIN_SEND_INTERVAL_SECONDS)
 
 
 async def check_token_periodically(engine: Engine, settings: Settings, token: str) -> None:
