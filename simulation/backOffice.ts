@@ -23,6 +23,14 @@ export async function runBackOfficeEdit(
     return server.runCommand(company, 'import', kind, path).finally(() => rm(directory, { recursive: true }));
   }
 
+  async function restoreEvent(): ReturnType<RealServer['runCommand']> {
+    const events = await server.getRows<{ reference: string; isCancelled: boolean }>(company, 'events');
+    const [cancelledReference] = events
+      .flatMap((event) => (event.isCancelled ? [event.reference] : []))
+      .sort();
+    return server.runCommand(company, 'event', 'restore', cancelledReference ?? reference);
+  }
+
   async function voidPunch(): ReturnType<RealServer['runCommand']> {
     const [punch] = await server.getRows<{ id: string }>(company, 'punches');
     return server.runCommand(
@@ -44,7 +52,7 @@ export async function runBackOfficeEdit(
     { weight: 2, name: 'item', run: () => runImport('items', ['name,category,qr_code', itemRow]) },
     { weight: 1, name: 'role', run: () => runImport('staff', ['name,email,role', staffRow]) },
     { weight: 2, name: 'cancel', run: () => server.runCommand(company, 'event', 'cancel', reference) },
-    { weight: 2, name: 'restore', run: () => server.runCommand(company, 'event', 'restore', reference) },
+    { weight: 2, name: 'restore', run: restoreEvent },
     { weight: 1, name: 'void punch', run: voidPunch },
     { weight: 1, name: 'sync reset', run: () => server.runCommand(company, 'sync', 'reset') },
   ]);

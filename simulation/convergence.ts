@@ -73,6 +73,8 @@ export async function checkPhones(world: World): Promise<void> {
 export async function checkPredictions(world: World): Promise<void> {
   const phone = world.random.pickOne(world.phones);
   if (!phone) return;
+  // An Undo cannot know of a colleague's simultaneous scan, so only actions from here on may be undone.
+  phone.account.lastUndoEntries = [];
   void phone.session.syncNow();
   await drainNetwork(world);
   for (let count = 0; count < PREDICTION_COUNT; count++) {
