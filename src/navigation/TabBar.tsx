@@ -90,7 +90,6 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   bar: {
     flexDirection: 'row',
     marginTop: -TAB_BAR_OVERLAP,
-    paddingHorizontal: spacing.xs,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
