@@ -7,8 +7,10 @@ from roadcase.backoffice.events import find_event_id
 from roadcase.backoffice.tables.writer import ExportTable
 
 HEADERS = ("reason", "name", "category", "code", "event", "job", "due", "last_seen", "last_seen_by")
+# The candidates come first and join `items` by key. A join from `items` to the lines takes minutes
+# while the planner's statistics predate a large import.
 SELECT_MISSING_ITEMS = text("""
-    WITH unreturned AS (
+    WITH unreturned AS MATERIALIZED (
         SELECT item_id, events.id AS event_id, events.reference, events.name AS job,
                (events.end_at AT TIME ZONE :time_zone)::date AS due,
                events.end_at <= :now OR events.status = 'done' AS is_overdue
@@ -19,24 +21,29 @@ SELECT_MISSING_ITEMS = text("""
                expected_return, expected_return < :today
         FROM movement_items JOIN movements ON movements.id = movement_id
         WHERE movements.company_id = :company_id AND returned_at IS NULL
+    ), candidates AS (
+        SELECT * FROM unreturned
+        UNION ALL
+        SELECT id, NULL, NULL, NULL, NULL, true FROM items
+        WHERE company_id = :company_id AND status = 'lost' AND merged_into_id IS NULL
+          AND id NOT IN (SELECT item_id FROM unreturned)
     )
     SELECT CASE WHEN items.status = 'lost' THEN 'lost'
-                WHEN unreturned.event_id IS NULL THEN 'overdue dispatch'
+                WHEN event_id IS NULL THEN 'overdue dispatch'
                 ELSE 'not returned' END,
            items.name, category, coalesce(qr_code, nfc_uid, rfid_epc) AS code,
            reference, job, due, last_scan.at, last_scan.user_name
-    FROM items
-    LEFT JOIN unreturned ON unreturned.item_id = items.id
+    FROM candidates
+    JOIN items ON items.id = item_id
     LEFT JOIN LATERAL (
         SELECT at, users.name AS user_name
         FROM scan_events JOIN users ON users.id = user_id
         WHERE scan_events.item_id = items.id AND reversal_id IS NULL
         ORDER BY at DESC LIMIT 1
     ) AS last_scan ON true
-    WHERE items.company_id = :company_id AND merged_into_id IS NULL
-      AND items.status <> 'written_off'
+    WHERE items.status <> 'written_off'
       AND CASE WHEN CAST(:event_id AS uuid) IS NULL THEN is_overdue OR items.status = 'lost'
-               ELSE unreturned.event_id = :event_id END
+               ELSE event_id = :event_id END
     ORDER BY due, job, items.name, code
 """)
 

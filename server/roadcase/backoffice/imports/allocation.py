@@ -6,12 +6,11 @@ from uuid import UUID
 
 from sqlmodel import col, select
 
-from roadcase.backoffice.catalogue import Catalogue
 from roadcase.backoffice.companies import CompanyScope
 from roadcase.backoffice.events import get_reference
 from roadcase.backoffice.imports.event_lines import EventLines
 from roadcase.backoffice.imports.pick_list_rows import Demand, EventRequest
-from roadcase.enums import ItemStatus, LineStage
+from roadcase.enums import LineStage
 from roadcase.models import EventRow, MovementItemRow, MovementRow, PickLineRow
 
 
@@ -87,14 +86,10 @@ def list_stored_items(request: EventRequest, lines: EventLines) -> list[tuple[De
     for item_id in request.item_ids:
         lines.list_item(item_id)
 
-    def count_contents(demand: Demand) -> int:
-        case_ids = [id_ for id_ in demand.unit_ids if id_ in lines.catalogue.child_ids_by_case_id]
-        return max((len(lines.catalogue.get_ids_with_contents(id_)) for id_ in case_ids), default=0)
-
     # Cases come first, or a quantity of loose units would take their contents.
-    demands = sorted(request.demands.values(), key=count_contents, reverse=True)
+    demands = sorted(request.demands.values(), key=lambda demand: -demand.units.max_content_count)
     return [
-        (demand, demand.quantity - lines.list_stored_units(demand.unit_ids, demand.quantity))
+        (demand, demand.quantity - lines.list_stored_units(demand.units.ids, demand.quantity))
         for demand in demands
     ]
 
@@ -103,9 +98,11 @@ def allocate_units(
     demand: Demand, missing_count: int, lines: EventLines, busy_ids: set[UUID]
 ) -> None:
     catalogue = lines.catalogue
-    free_ids = []
+    free_ids: list[UUID] = []
     unusable_count = busy_count = 0
-    for unit_id in demand.unit_ids:
+    for unit_id in demand.units.ids:
+        if len(free_ids) == missing_count:
+            break
         item_ids = catalogue.get_ids_with_contents(unit_id)
         if unit_id in lines.substitute_ids or any(id_ in lines.listed_ids for id_ in item_ids):
             continue
@@ -117,7 +114,7 @@ def allocate_units(
             free_ids.append(unit_id)
     if len(free_ids) < missing_count:
         available_count = demand.quantity - missing_count + len(free_ids)
-        total_count = len(demand.unit_ids)
+        total_count = len(demand.units.ids)
         listed_count = total_count - available_count - busy_count - unusable_count
         reasons = {
             "on overlapping jobs": busy_count,
@@ -127,16 +124,8 @@ def allocate_units(
         details = "".join(f"; {count} {reason}" for reason, count in reasons.items() if count)
         demand.row.report(
             "quantity",
-            f"{demand.quantity} {demand.name} needed, {available_count} free "
+            f"{demand.quantity} {demand.units.name} needed, {available_count} free "
             f"({total_count} owned{details}).",
         )
-    free_ids.sort(key=lambda unit_id: rank_free_unit(unit_id, catalogue))
-    for unit_id in free_ids[:missing_count]:
+    for unit_id in free_ids:
         lines.list_item(unit_id)
-
-
-def rank_free_unit(item_id: UUID, catalogue: Catalogue) -> tuple[bool, bool, str]:
-    """Rank units on the shelf first, then loose ones, then case by case to open few cases."""
-    item = catalogue.items[item_id]
-    case_label = catalogue.items[item.case_id].label if item.case_id else ""
-    return item.status is ItemStatus.OUT, item.case_id is not None, case_label

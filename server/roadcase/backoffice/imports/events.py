@@ -102,7 +102,7 @@ def read_crew_ids(row: Row, user_by_email: dict[str, UserRow], report: ImportRep
 
 
 def write_events(scope: CompanyScope, changes: list[EventChange], track: ProgressTracker) -> None:
-    for write, batch in begin_batches(scope, changes, track):
+    for write, batch in begin_batches(scope, changes, ["events", "event_crew"], track):
         # Phones get an archived event back when its end changes.
         restored_ids = [
             event.id

@@ -160,6 +160,6 @@ def add_outcome(report: ImportReport, item: CatalogueItem, stored: CatalogueItem
 
 
 def write_items(scope: CompanyScope, items: list[CatalogueItem], track: ProgressTracker) -> None:
-    for write, batch in begin_batches(scope, items, track):
+    for write, batch in begin_batches(scope, items, ["items", "item_codes"], track):
         write.execute_sql(UPSERT_ITEMS, rows=encode_rows(batch))
         record_item_codes(write, [item.id for item in batch])

@@ -149,5 +149,5 @@ def describe_conflicts(event: EventRow, lines: EventLines, bookings: Bookings) -
 
 
 def write_lines(scope: CompanyScope, changes: list[LineChange], track: ProgressTracker) -> None:
-    for write, batch in begin_batches(scope, changes, track):
+    for write, batch in begin_batches(scope, changes, ["pick_lines"], track):
         write.execute_sql(UPSERT_LINES, rows=encode_rows(batch))

@@ -11,6 +11,7 @@ from roadcase.backoffice.events import EventIndex, get_reference
 from roadcase.backoffice.imports.run import ImportOptions
 from roadcase.backoffice.tables.cells import get_match_key, parse_quantity
 from roadcase.backoffice.tables.table import Row, TableFormat
+from roadcase.enums import ItemStatus
 from roadcase.models import EventRow
 
 PICK_LIST_COLUMNS = {
@@ -23,13 +24,20 @@ PICK_LIST_COLUMNS = {
 QUANTITY_AND_NAME = re.compile(r"(\d{1,6})\s?[x\N{MULTIPLICATION SIGN}]?\s(.+)")
 
 
+@dataclass(frozen=True)
+class Units:
+    """The interchangeable items of one name and category."""
+
+    name: str
+    # In order of allocation.
+    ids: list[UUID]
+    max_content_count: int
+
+
 @dataclass
 class Demand:
-    """A number of interchangeable units."""
-
     row: Row
-    name: str
-    unit_ids: list[UUID]
+    units: Units
     quantity: int = 0
 
 
@@ -47,10 +55,25 @@ def build_pick_list_format(options: ImportOptions) -> TableFormat:
     return TableFormat(PICK_LIST_COLUMNS, (*event_group, ("code", "name")))
 
 
+def build_units(item_ids: list[UUID], catalogue: Catalogue) -> Units:
+    def rank_unit(item_id: UUID) -> tuple[bool, bool, str]:
+        """Rank units on the shelf first, then loose ones, then case by case to open few cases."""
+        item = catalogue.items[item_id]
+        case_label = catalogue.items[item.case_id].label if item.case_id else ""
+        return item.status is ItemStatus.OUT, item.case_id is not None, case_label
+
+    return Units(
+        catalogue.items[item_ids[0]].name,
+        sorted(item_ids, key=rank_unit),
+        max(len(catalogue.get_ids_with_contents(item_id)) - 1 for item_id in item_ids),
+    )
+
+
 class PickListReader:
     def __init__(self, catalogue: Catalogue, event_index: EventIndex) -> None:
         self.catalogue = catalogue
         self.event_index = event_index
+        self.units_by_kind: dict[tuple[str, str], Units] = {}
         self.unit_ids_by_name: dict[str, dict[str, list[UUID]]] = defaultdict(dict)
         for item in catalogue.items.values():
             ids_by_category = self.unit_ids_by_name[get_match_key(item.name)]
@@ -104,9 +127,11 @@ class PickListReader:
             categories = format_list(item.category for item in items)
             row.report("category", f"give the category of {items[0].name}: {categories}.")
             return
-        unit_ids = ids_by_category[category]
-        demand = Demand(row, self.catalogue.items[unit_ids[0]].name, unit_ids)
-        if quantity is None and "quantity" not in row.cells and len(unit_ids) > 1:
-            row.report("quantity", f"say how many of the {len(unit_ids)} {demand.name} to list.")
-        demand = request.demands.setdefault((name, category), demand)
+        kind = (name, category)
+        if kind not in self.units_by_kind:
+            self.units_by_kind[kind] = build_units(ids_by_category[category], self.catalogue)
+        units = self.units_by_kind[kind]
+        if quantity is None and "quantity" not in row.cells and len(units.ids) > 1:
+            row.report("quantity", f"say how many of the {len(units.ids)} {units.name} to list.")
+        demand = request.demands.setdefault(kind, Demand(row, units))
         demand.quantity += 1 if quantity is None else quantity

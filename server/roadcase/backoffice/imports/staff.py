@@ -70,6 +70,6 @@ def plan_staff(scope: CompanyScope, rows: list[Row], options: ImportOptions) -> 
 
 
 def write_staff(scope: CompanyScope, changes: list[UserChange], track: ProgressTracker) -> None:
-    for write, batch in begin_batches(scope, changes, track):
+    for write, batch in begin_batches(scope, changes, ["users"], track):
         for stored_user, values in batch:
             save_row(write, UserRow, stored_user, values)
