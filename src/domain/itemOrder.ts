@@ -20,3 +20,19 @@ export function sortByItemName<Row>(rows: readonly Row[], getItem: (row: Row) =>
     .sort((left, right) => compareText(left.key, right.key))
     .map(({ row }) => row);
 }
+
+/** Merges two lists that are each sorted by `compare`. On a tie, the row of `left` comes first. */
+export function mergeSorted<Row>(
+  left: readonly Row[],
+  right: readonly Row[],
+  compare: (left: Row, right: Row) => number,
+): Row[] {
+  const merged: Row[] = [];
+  let rightIndex = 0;
+  for (const row of left) {
+    for (let next = right[rightIndex]; next && compare(next, row) < 0; next = right[++rightIndex])
+      merged.push(next);
+    merged.push(row);
+  }
+  return merged.concat(right.slice(rightIndex));
+}

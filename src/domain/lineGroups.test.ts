@@ -35,6 +35,15 @@ describe('groupLines', () => {
   });
 });
 
+it('orders cases before other items', () => {
+  const { view } = createCheckScenario([
+    { id: 'amplifier', name: 'Amplifier', stage: 'pending' },
+    { id: 'rack', name: 'Rack', isCase: true, stage: 'pending' },
+  ]);
+
+  expect(getIds(orderLines(view, 'event-1').byName)).toEqual(['rack', 'amplifier']);
+});
+
 describe('updateOrderedLines', () => {
   it('returns the previous result when no line changed', () => {
     const { view } = createScenario();

@@ -1,5 +1,5 @@
 import type { CheckStage } from '../shared/scanTypes';
-import { compareText, sortByItemName } from './itemOrder';
+import { compareText, mergeSorted, sortByItemName } from './itemOrder';
 import type { Item, PickLine } from './records';
 import type { RecordView } from './recordView';
 import { hasReachedStage } from './stages';
@@ -12,6 +12,7 @@ export interface LineEntry {
 
 /** An event's lines in both display orders. */
 export interface OrderedLines {
+  /** Cases come first, because one scan of a case checks many lines. */
   byName: readonly LineEntry[];
   /** Most recently updated first. */
   byRecency: readonly LineEntry[];
@@ -32,20 +33,12 @@ export function orderLines(view: RecordView, eventId: string): OrderedLines {
     const item = view.getItem(line.itemId);
     if (item) entries.push({ line, item });
   }
-  const byName = sortByItemName(entries, ({ item }) => item);
+  const sortedEntries = sortByItemName(entries, ({ item }) => item);
+  const byName = [
+    ...sortedEntries.filter(({ item }) => item.isCase),
+    ...sortedEntries.filter(({ item }) => !item.isCase),
+  ];
   return { byName, byRecency: [...byName].sort(compareRecency) };
-}
-
-function mergeByRecency(left: readonly LineEntry[], right: readonly LineEntry[]): LineEntry[] {
-  const merged: LineEntry[] = [];
-  let rightIndex = 0;
-  for (const entry of left) {
-    for (let next = right[rightIndex]; next && compareRecency(next, entry) < 0; next = right[++rightIndex]) {
-      merged.push(next);
-    }
-    merged.push(entry);
-  }
-  return merged.concat(right.slice(rightIndex));
 }
 
 /**
@@ -60,7 +53,8 @@ export function updateOrderedLines(view: RecordView, eventId: string, previous: 
   for (const entry of previous.byName) {
     const line = view.getLine(eventId, entry.line.itemId);
     const item = view.getItem(entry.line.itemId);
-    if (!line || item?.name !== entry.item.name) return orderLines(view, eventId);
+    if (!line || item?.name !== entry.item.name || item.isCase !== entry.item.isCase)
+      return orderLines(view, eventId);
 
     const currentEntry = line === entry.line && item === entry.item ? entry : { line, item };
     if (currentEntry !== entry) replacements.set(entry, currentEntry);
@@ -70,7 +64,7 @@ export function updateOrderedLines(view: RecordView, eventId: string, previous: 
 
   const changedEntries = Array.from(replacements.values()).sort(compareRecency);
   const unchangedEntries = previous.byRecency.filter((entry) => !replacements.has(entry));
-  return { byName, byRecency: mergeByRecency(changedEntries, unchangedEntries) };
+  return { byName, byRecency: mergeSorted(changedEntries, unchangedEntries, compareRecency) };
 }
 
 export function getLineGroupName(line: PickLine, stage: CheckStage): LineGroupName {

@@ -2,6 +2,9 @@ import type { Operation, OperationRecords, User, WireOperation } from './records
 
 export const MAX_RECORDS_PER_OPERATION = 1000;
 
+/** A stored reversal carries its undo data, and a stored operation must stay under 500 KB. */
+const RECORDS_PER_REVERSAL = 4;
+
 export function countRecords(records: OperationRecords): number {
   const lists = [
     records.items,
@@ -16,6 +19,10 @@ export function countRecords(records: OperationRecords): number {
     records.punches,
   ];
   return lists.reduce((count, list) => count + (list?.length ?? 0), 0);
+}
+
+function getRecordWeight(records: OperationRecords): number {
+  return countRecords(records) + (records.scanReversals?.length ?? 0) * (RECORDS_PER_REVERSAL - 1);
 }
 
 type ItemRecords = Required<Pick<OperationRecords, 'pickLines' | 'scanEvents' | 'scanReversals'>>;
@@ -46,12 +53,12 @@ function groupByItem({
  * jobs applies whole. All other records go first, because scans refer to them.
  */
 function splitRecords(records: OperationRecords): OperationRecords[] {
-  if (countRecords(records) <= MAX_RECORDS_PER_OPERATION) return [records];
+  if (getRecordWeight(records) <= MAX_RECORDS_PER_OPERATION) return [records];
 
   let part: OperationRecords & ItemRecords = { ...records, ...createItemRecords() };
   const parts = [part];
   for (const group of groupByItem(records)) {
-    if (countRecords(part) + countRecords(group) > MAX_RECORDS_PER_OPERATION) {
+    if (getRecordWeight(part) + getRecordWeight(group) > MAX_RECORDS_PER_OPERATION) {
       part = createItemRecords();
       parts.push(part);
     }

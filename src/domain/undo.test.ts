@@ -76,6 +76,15 @@ describe('planUndo', () => {
     expect(scenario.getStage('mixer')).toBe('pending');
   });
 
+  it('splits a large undo into operations of 250 reversals', () => {
+    const itemIds = Array.from({ length: 300 }, (_, index) => `item-${index}`);
+    const scenario = createCheckScenario(itemIds.map((id) => ({ id, stage: 'pending' })));
+
+    undoResult(scenario, scenario.checkItems(PICK, itemIds));
+
+    expect(scenario.operations.slice(1).map(({ scanReversals }) => scanReversals?.length)).toEqual([250, 50]);
+  });
+
   it('reverses an action once', () => {
     const scenario = createCheckScenario([{ id: 'mixer', stage: 'pending' }]);
     const pick = scenario.scanItem(PICK, 'mixer');

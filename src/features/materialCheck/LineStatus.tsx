@@ -29,6 +29,7 @@ export function LineStatus({
   if (isBlockedStatus(item.status) || item.status === 'lost') return <ItemStatusChip status={item.status} />;
   if (groupName === 'pending') {
     if (stage === 'return' && line.stage !== 'loaded') return <Chip label={t('check:skip.notDispatched')} />;
+    if (item.isCase) return <Icon name="chevron-right" />;
     const label = line.stage === 'loaded' ? t('itemStatus.out') : t(`lineStage.${line.stage}`);
     return <Chip label={label} tone="warning" />;
   }

@@ -84,6 +84,19 @@ describe('Material check', () => {
     expect(await screen.findByTestId('line-checked-CABLE')).toBeOnTheScreen();
   });
 
+  it('continues the scan after its unknown code is registered', async () => {
+    const app = await renderCheck([MIXER], 'pick', 'lead');
+    await app.scanCode('HAZE01');
+    await pressControl('Register');
+    typeText('Name', 'Haze machine');
+    typeText('Category', 'Effects');
+
+    await pressControl(/^Save$/);
+    await pressControl('Add anyway');
+
+    expect(await screen.findByTestId('line-checked-HAZE01')).toBeOnTheScreen();
+  });
+
   it('returns an unlisted item to its own job', async () => {
     const app = await renderCheck([MIXER, { id: 'cable', otherStage: 'loaded' }], 'return');
     await app.scanCode('CABLE');

@@ -7,7 +7,7 @@ import { LinkButton } from '../../shared/components/LinkButton';
 import { Text } from '../../shared/components/Text';
 import type { CheckStage } from '../../shared/scanTypes';
 import { createStyles } from '../../shared/theme/createStyles';
-import { radius, sizes, spacing } from '../../shared/theme/tokens';
+import { radius, spacing } from '../../shared/theme/tokens';
 import { PopIn } from './PopIn';
 
 const NEXT_STAGES = { pick: 'load', load: 'return', return: null } as const;
@@ -31,12 +31,14 @@ export function StageCompleteCard({ stage, onSelectStage }: StageCompleteCardPro
           {t(`complete.${stage}`)}
         </Text>
         {nextStage && (
-          <LinkButton
-            icon="arrow-right"
-            color="success"
-            label={t('complete.nextStage', { stage: t(`common:checkStage.${nextStage}`) })}
-            onPress={() => onSelectStage(nextStage)}
-          />
+          <View style={styles.link}>
+            <LinkButton
+              icon="arrow-right"
+              color="success"
+              label={t('complete.nextStage', { stage: t(`common:checkStage.${nextStage}`) })}
+              onPress={() => onSelectStage(nextStage)}
+            />
+          </View>
         )}
       </View>
     </View>
@@ -45,21 +47,15 @@ export function StageCompleteCard({ stage, onSelectStage }: StageCompleteCardPro
 
 const useStyles = createStyles(({ colors }) => ({
   card: {
-    minHeight: sizes.row + spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.lg,
     borderRadius: radius.card,
     backgroundColor: colors.tints.success,
   },
-  texts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
+  texts: { flex: 1, alignItems: 'flex-start' },
+  // The link's touch target is taller than its text.
+  link: { marginTop: -spacing.xs, marginBottom: -spacing.md },
 }));

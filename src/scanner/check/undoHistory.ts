@@ -43,3 +43,8 @@ export function findUndoEntry({ values, view, user }: Session, line: PickLine): 
         canUndo(view, user.id, entry),
     );
 }
+
+/** Every stored entry, in no defined order. Some can no longer be undone. */
+export function listUndoEntries(values: StoredValues): UndoEntry[] {
+  return Array.from({ length: BUCKET_COUNT }, (_, index) => values.get(defineBucket(index))).flat();
+}
