@@ -1,7 +1,7 @@
 import { toTimestamp } from '../../src/domain/action';
 import type { RecordSet, User } from '../../src/domain/records';
 import type { RecordView } from '../../src/domain/recordView';
-import type { PasswordChange, PullResponse, PushRequest } from '../../src/shared/api/types';
+import type { PasswordChange, PhotoResponse, PullResponse, PushRequest } from '../../src/shared/api/types';
 import type { ServerConnection } from '../../src/shared/services/types';
 import { createFlag } from '../fakes/flag';
 import { gateServerConnection } from '../fakes/networkGate';
@@ -64,13 +64,14 @@ export function createMemoryApi(options: MemoryApiOptions): MemoryApi {
     return { ...page, serverTime: toTimestamp(getTimeMs()), syncEpoch: `epoch-${epochNumber}` };
   }
 
-  async function storePhoto(form: FormData): Promise<void> {
+  async function storePhoto(form: FormData): Promise<PhotoResponse> {
     const photoId = form.get('id') as string;
     const incident = records.view.getIncident(form.get('incidentId') as string);
     if (!incident) throw new HttpError(404, 'not_found');
     photos.set(photoId, await (form.get('file') as Blob).arrayBuffer());
     const photoUris = incident.photoIds.filter((id) => photos.has(id)).map((id) => `/photos/${id}`);
     records.put({ incidents: [{ ...incident, photoUris }] });
+    return { id: photoId, uri: `/photos/${photoId}` };
   }
 
   // The casts below trust the app's own client to send each route's body.

@@ -76,9 +76,7 @@ export function createConfirmedRecords(
     );
     await processInBatches(unsaved, BUCKETS_PER_WRITE, async (batch) => {
       await database.write(
-        Object.fromEntries(
-          batch.map(({ bucket, key }) => [key, JSON.stringify([...bucket.records.values()])]),
-        ),
+        Object.fromEntries(batch.map(({ bucket, key }) => [key, JSON.stringify(bucket.records)])),
       );
       for (const { bucket } of batch) bucket.isSaved = true;
     });

@@ -25,7 +25,7 @@ interface StoredEntry {
  * `accepted`: the server has it. `pulled`: the confirmed records include it. Neither is stored, because
  * the server answers a repeated push from the first outcome.
  */
-export type OutboxState = 'queued' | 'accepted' | 'pulled' | 'rejected';
+export type OutboxState = 'queued' | 'accepted' | 'pulled';
 
 export interface OutboxEntry extends StoredEntry {
   key: string;
@@ -33,13 +33,15 @@ export interface OutboxEntry extends StoredEntry {
 }
 
 export interface Outbox {
-  /** Oldest first. */
+  /** The entries that are not rejected, oldest first. */
   getEntries(...states: OutboxState[]): OutboxEntry[];
-  /** Entries that this version of the app cannot read. They stay in the database. */
-  readonly unreadableCount: number;
+  getRejectedEntries(): OutboxEntry[];
+  /** Takes constant time. It includes entries that this version of the app cannot read, which stay stored. */
+  getPendingCount(): number;
+  getPendingPhotoIds(): string[];
   /** Writes `operations` and `otherEntries` in one transaction. */
   append(operations: Operation[], createdAt: string, otherEntries?: Record<string, string>): Promise<void>;
-  setState(entries: OutboxEntry[], state: Exclude<OutboxState, 'rejected'>): void;
+  setState(entries: OutboxEntry[], state: OutboxState): void;
   reject(entry: OutboxEntry, reason: OperationRejection): Promise<void>;
   remove(entries: OutboxEntry[]): Promise<void>;
 }
@@ -47,25 +49,45 @@ export interface Outbox {
 function parseEntry(key: string, text: string): OutboxEntry | null {
   const stored = parseStoredJson<StoredEntry>(text);
   if (stored?.formatVersion !== FORMAT_VERSION) return null;
-  return { ...stored, key, state: stored.reason ? 'rejected' : 'queued' };
+  return { ...stored, key, state: 'queued' };
 }
 
 function serializeEntry({ formatVersion, createdAt, operation, reason }: StoredEntry): string {
   return JSON.stringify({ formatVersion, createdAt, operation, reason });
 }
 
+export function getPhotoIds({ operation }: OutboxEntry): string[] {
+  return (operation.incidents ?? []).flatMap((incident) => incident.photoIds ?? []);
+}
+
 export async function loadOutbox(database: Database, keys: string[]): Promise<Outbox> {
   const outboxKeys = filterKeys(keys, KEY_PREFIX).sort();
-  const entries = new Set<OutboxEntry>();
+  const pendingEntries = new Set<OutboxEntry>();
+  const rejectedEntries = new Set<OutboxEntry>();
+  const pendingPhotoIds = new Set<string>();
+
+  function addEntry(entry: OutboxEntry): void {
+    (entry.reason ? rejectedEntries : pendingEntries).add(entry);
+    if (!entry.reason) getPhotoIds(entry).forEach((photoId) => pendingPhotoIds.add(photoId));
+  }
+
+  function deleteEntry(entry: OutboxEntry): void {
+    (entry.reason ? rejectedEntries : pendingEntries).delete(entry);
+    getPhotoIds(entry).forEach((photoId) => pendingPhotoIds.delete(photoId));
+  }
+
   for (const [key, text] of await database.read(outboxKeys)) {
     const entry = parseEntry(key, text);
-    if (entry) entries.add(entry);
+    if (entry) addEntry(entry);
   }
+  const unreadableCount = outboxKeys.length - pendingEntries.size - rejectedEntries.size;
   let lastSequence = Number(outboxKeys[outboxKeys.length - 1]?.slice(KEY_PREFIX.length) ?? 0);
 
   return {
-    getEntries: (...states) => [...entries].filter((entry) => states.includes(entry.state)),
-    unreadableCount: outboxKeys.length - entries.size,
+    getEntries: (...states) => [...pendingEntries].filter((entry) => states.includes(entry.state)),
+    getRejectedEntries: () => [...rejectedEntries],
+    getPendingCount: () => pendingEntries.size + unreadableCount,
+    getPendingPhotoIds: () => [...pendingPhotoIds],
     async append(operations, createdAt, otherEntries) {
       const newEntries = operations.map((operation): OutboxEntry => {
         lastSequence += 1;
@@ -74,19 +96,19 @@ export async function loadOutbox(database: Database, keys: string[]): Promise<Ou
       });
       const texts = Object.fromEntries(newEntries.map((entry) => [entry.key, serializeEntry(entry)]));
       await database.write({ ...otherEntries, ...texts });
-      for (const entry of newEntries) entries.add(entry);
+      newEntries.forEach(addEntry);
     },
     setState(changedEntries, state) {
       for (const entry of changedEntries) entry.state = state;
     },
     async reject(entry, reason) {
       await database.write({ [entry.key]: serializeEntry({ ...entry, reason }) });
-      entry.reason = reason;
-      entry.state = 'rejected';
+      deleteEntry(entry);
+      addEntry({ ...entry, reason });
     },
     async remove(removedEntries) {
       await database.remove(removedEntries.map((entry) => entry.key));
-      for (const entry of removedEntries) entries.delete(entry);
+      removedEntries.forEach(deleteEntry);
     },
   };
 }

@@ -1,8 +1,14 @@
 import type { Identified } from './recordTable';
 
+export interface Bucket {
+  index: number;
+  records: Identified[];
+  isSaved: boolean;
+}
+
 /**
- * One collection's records in groups of at most `capacity`, each stored under one key. A record keeps its
- * bucket, so a change rewrites one bucket however large the collection is.
+ * One type's records in groups of at most `capacity`, each stored under one key. A record keeps its
+ * bucket, so a change rewrites one bucket however many records there are.
  */
 export interface RecordBuckets {
   getBucketCount(): number;
@@ -13,54 +19,50 @@ export interface RecordBuckets {
   getUnsavedBuckets(): Bucket[];
 }
 
-export interface Bucket {
-  index: number;
-  records: Map<string, Identified>;
-  isSaved: boolean;
-}
-
 export function createRecordBuckets(capacity: number): RecordBuckets {
   const buckets: Bucket[] = [];
   const bucketsById = new Map<string, Bucket>();
   const bucketsWithRoom = new Set<Bucket>();
 
-  function appendBucket(isSaved: boolean): Bucket {
-    const bucket = { index: buckets.length, records: new Map<string, Identified>(), isSaved };
+  function appendBucket(): Bucket {
+    const bucket = { index: buckets.length, records: [], isSaved: false };
     buckets.push(bucket);
     bucketsWithRoom.add(bucket);
     return bucket;
   }
 
-  function insert(bucket: Bucket, record: Identified): void {
-    bucket.records.set(record.id, record);
+  function insertRecord(bucket: Bucket, record: Identified): void {
+    bucket.records.push(record);
     bucketsById.set(record.id, bucket);
-    if (bucket.records.size >= capacity) bucketsWithRoom.delete(bucket);
+    if (bucket.records.length >= capacity) bucketsWithRoom.delete(bucket);
   }
+
+  const findRecordIndex = (bucket: Bucket, id: string): number =>
+    bucket.records.findIndex((record) => record.id === id);
 
   return {
     getBucketCount: () => buckets.length,
     put(record) {
-      const bucket =
-        bucketsById.get(record.id) ?? bucketsWithRoom.values().next().value ?? appendBucket(false);
-      insert(bucket, record);
+      const currentBucket = bucketsById.get(record.id);
+      const bucket = currentBucket ?? bucketsWithRoom.values().next().value ?? appendBucket();
+      if (currentBucket) bucket.records[findRecordIndex(bucket, record.id)] = record;
+      else insertRecord(bucket, record);
       bucket.isSaved = false;
     },
     delete(id) {
       const bucket = bucketsById.get(id);
       if (!bucket) return;
-      bucket.records.delete(id);
+      bucket.records.splice(findRecordIndex(bucket, id), 1);
       bucket.isSaved = false;
       bucketsById.delete(id);
       bucketsWithRoom.add(bucket);
     },
     loadBucket(records) {
-      const bucket = appendBucket(true);
-      for (const record of records) {
-        // An interrupted save can leave a record in two buckets. The repeated pull updates the first copy.
-        if (bucketsById.has(record.id)) bucket.isSaved = false;
-        else insert(bucket, record);
-      }
-      return bucket.isSaved ? records : [...bucket.records.values()];
+      const bucket = appendBucket();
+      // An interrupted save can leave a record in two buckets. The repeated pull updates the first copy.
+      for (const record of records) if (!bucketsById.has(record.id)) insertRecord(bucket, record);
+      bucket.isSaved = bucket.records.length === records.length;
+      return bucket.records;
     },
     getUnsavedBuckets: () => buckets.filter((bucket) => !bucket.isSaved),
   };

@@ -1,6 +1,6 @@
 import type { Database } from './database';
-import { loadOutbox, type AttentionEntry, type Outbox } from './outbox';
-import { getPhotoUploads, loadPhotoQueue, type PhotoQueue } from './photoQueue';
+import { getPhotoIds, loadOutbox, type AttentionEntry, type Outbox } from './outbox';
+import { loadPhotoQueue, type PhotoQueue } from './photoQueue';
 
 /** Everything that one user has saved and the server may not have. */
 export interface Uploads {
@@ -17,16 +17,14 @@ export async function loadUploads(database: Database, keys: string[]): Promise<U
 }
 
 export function countPendingUploads({ outbox, photoQueue }: Uploads): number {
-  const entries = outbox.getEntries('queued', 'accepted', 'pulled');
-  const photos = [...entries.flatMap(getPhotoUploads), ...photoQueue.getUploads()];
-  const photoIds = new Set(photos.filter((photo) => !photo.reason).map((photo) => photo.photoId));
-  return entries.length + photoIds.size + outbox.unreadableCount;
+  const queuedPhotoIds = photoQueue.getUploads().flatMap(({ photoId, reason }) => (reason ? [] : [photoId]));
+  return outbox.getPendingCount() + new Set([...outbox.getPendingPhotoIds(), ...queuedPhotoIds]).size;
 }
 
 export function getAttentionEntries({ outbox, photoQueue }: Uploads): AttentionEntry[] {
   return [
     ...outbox
-      .getEntries('rejected')
+      .getRejectedEntries()
       .flatMap(({ operation, createdAt, reason }): AttentionEntry[] =>
         reason ? [{ kind: 'operation', id: operation.id, createdAt, operation, reason }] : [],
       ),
@@ -44,7 +42,7 @@ export async function removeAttentionEntry({ outbox, photoQueue }: Uploads, id: 
     await photoQueue.remove(id);
     return [id];
   }
-  const entries = outbox.getEntries('rejected').filter((entry) => entry.operation.id === id);
+  const entries = outbox.getRejectedEntries().filter((entry) => entry.operation.id === id);
   await outbox.remove(entries);
-  return entries.flatMap(getPhotoUploads).map((upload) => upload.photoId);
+  return entries.flatMap(getPhotoIds);
 }

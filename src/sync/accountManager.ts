@@ -7,6 +7,7 @@ import { openDeviceAccounts, type WaitingUploads } from '../store/deviceAccounts
 import { createTaskQueue } from '../shared/utils/taskQueue';
 import { createSession } from './createSession';
 import type { Session } from './session';
+import { waitAtMost } from './waitAtMost';
 
 const SIGN_OUT_SYNC_TIMEOUT_MS = 5_000;
 
@@ -31,12 +32,6 @@ export interface AccountManager {
   signOut(): Promise<void>;
   /** Stops the session without signing out. */
   stop(): Promise<void>;
-}
-
-async function waitAtMost(promise: Promise<void>, timeoutMs: number): Promise<void> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  await Promise.race([promise, new Promise((resolve) => (timer = setTimeout(resolve, timeoutMs)))]);
-  clearTimeout(timer);
 }
 
 export function createAccountManager(services: SyncServices): AccountManager {

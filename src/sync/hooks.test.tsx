@@ -66,6 +66,17 @@ it('shows the refresh spinner until the cycle ends', async () => {
   expect(result.current.refreshing).toBe(false);
 });
 
+it('hides the refresh spinner after 10 s without an answer', async () => {
+  const { phone, wrapper } = await startApp();
+  holdResponses(phone.server, '/sync/pull');
+  const { result } = renderHook(usePullToRefresh, { wrapper });
+
+  act(() => result.current.onRefresh());
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+  expect(result.current.refreshing).toBe(false);
+});
+
 it('renders a stored value after it is set', async () => {
   const { wrapper } = await startApp();
   const definition = { key: 'note', defaultValue: '' };

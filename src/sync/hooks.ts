@@ -7,6 +7,10 @@ import type { AttentionEntry } from '../store/outbox';
 import type { StoredValue } from '../store/storedValues';
 import { useSession } from './SessionContext';
 import type { SyncStatus } from './syncStatus';
+import { waitAtMost } from './waitAtMost';
+
+/** On a link that drops packets, a cycle lasts until its requests time out. */
+const MAX_SPINNER_DURATION_MS = 10_000;
 
 export function useUser(): User {
   return useStore(useSession().userState);
@@ -38,7 +42,7 @@ export function usePullToRefresh(): { refreshing: boolean; onRefresh: () => void
   const [refreshing, setRefreshing] = useState(false);
   const onRefresh = useCallback(() => {
     setRefreshing(true);
-    void session.syncNow().then(() => setRefreshing(false));
+    void waitAtMost(session.syncNow(), MAX_SPINNER_DURATION_MS).then(() => setRefreshing(false));
   }, [session]);
   return { refreshing, onRefresh };
 }

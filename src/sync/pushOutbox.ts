@@ -8,25 +8,13 @@ import type { SyncContext } from './syncContext';
 const MAX_OPERATIONS_PER_PUSH = 50;
 const MAX_RECORDS_PER_PUSH = 5_000;
 
-function splitIntoPushes(entries: OutboxEntry[]): OutboxEntry[][] {
-  const pushes: OutboxEntry[][] = [];
-  let push: OutboxEntry[] | undefined;
-  let pushRecordCount = 0;
-  for (const entry of entries) {
-    const recordCount = countRecords(entry.operation);
-    if (
-      !push ||
-      push.length === MAX_OPERATIONS_PER_PUSH ||
-      pushRecordCount + recordCount > MAX_RECORDS_PER_PUSH
-    ) {
-      push = [];
-      pushes.push(push);
-      pushRecordCount = 0;
-    }
-    push.push(entry);
-    pushRecordCount += recordCount;
-  }
-  return pushes;
+/** The entries from `startIndex` that fit in one push; at least one. */
+function getNextPush(entries: OutboxEntry[], startIndex: number): OutboxEntry[] {
+  let recordCount = 0;
+  return entries.slice(startIndex, startIndex + MAX_OPERATIONS_PER_PUSH).filter((entry, index) => {
+    recordCount += countRecords(entry.operation);
+    return index === 0 || recordCount <= MAX_RECORDS_PER_PUSH;
+  });
 }
 
 /** Maps each answered operation's id to its rejection, or to null when it was accepted. */
@@ -82,7 +70,10 @@ async function pushEntries(context: SyncContext, entries: OutboxEntry[]): Promis
 
 /** Pushes the operations that are queued now, in order, and stops at the first failed request. */
 export async function pushOutbox(context: SyncContext): Promise<void> {
-  for (const entries of splitIntoPushes(context.store.outbox.getEntries('queued'))) {
+  const queuedEntries = context.store.outbox.getEntries('queued');
+  for (let startIndex = 0; startIndex < queuedEntries.length;) {
+    const entries = getNextPush(queuedEntries, startIndex);
     await pushEntries(context, entries);
+    startIndex += entries.length;
   }
 }

@@ -217,6 +217,20 @@ describe('photos', () => {
     ]);
   });
 
+  it('keeps a photo whose upload is answered by a captive portal', async () => {
+    const api = createTestApi();
+    const phone = await startPhone(api);
+    phone.server.httpAdapter = async (config) =>
+      config.url === '/photos'
+        ? { status: 200, statusText: '', headers: {}, config, data: '<html>Accept the terms</html>' }
+        : api.connection.httpAdapter(config);
+
+    await phone.reportIncident(1);
+    await phone.session.uploadAll();
+
+    expect(phone.getStatus()).toMatchObject({ pendingUploadCount: 1, photoFailure: 'network' });
+  });
+
   it('lists a photo whose file is gone', async () => {
     const phone = await startPhone(createTestApi());
     phone.services.network.set(false);

@@ -5,6 +5,7 @@ import { sendRequest, type ApiRequest } from './sendRequest';
 import type {
   HistoryPage,
   PasswordChange,
+  PhotoResponse,
   PullResponse,
   PushRequest,
   PushResponse,
@@ -108,12 +109,13 @@ export function createApiClient(
       form.append('incidentId', incidentId);
       // React Native's FormData takes `{ uri, name, type }`, which the DOM's types do not declare.
       form.append('file', file as Blob);
-      await sendWithToken({
+      await sendWithToken<PhotoResponse>({
         method: 'POST',
         url: '/photos',
         data: form,
         headers: { 'Content-Type': 'multipart/form-data' },
         timeout: PHOTO_TIMEOUT_MS,
+        requiredField: 'uri',
       });
     },
     downloadPhoto: async (photoId) =>

@@ -6,6 +6,7 @@ export type User = Schemas['User'];
 export type SessionResponse = Schemas['SessionResponse'];
 export type ErrorResponse = Schemas['ErrorResponse'];
 export type PasswordChange = Schemas['PasswordChangeRequest'];
+export type PhotoResponse = Schemas['PhotoResponse'];
 export type PullResponse = Schemas['PullResponse'];
 export type PushRequest = Schemas['PushRequest'];
 export type PushResponse = Schemas['PushResponse'];
