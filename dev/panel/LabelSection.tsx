@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import type { Item } from '../../src/domain/records';
 import type { RecordView } from '../../src/domain/recordView';
+import type { Session } from '../../src/sync/session';
 import { useFlag } from '../preview/useFlag';
 import { PanelButton, PanelInput, PanelNote, PanelRow, PanelSection, type SectionProps } from './panelParts';
 
@@ -19,17 +20,19 @@ function listItems(view: RecordView, eventId: string | null, query: string): Ite
       : view.getItems();
   return items
     .filter(({ name, qrCode }) => `${name} ${qrCode ?? ''}`.toLowerCase().includes(query.toLowerCase()))
-    .sort((first, second) => first.name.localeCompare(second.name))
+    .sort((first, second) => (first.qrCode ?? '').localeCompare(second.qrCode ?? ''))
     .slice(0, MAX_ROW_COUNT);
 }
 
-export function LabelSection({ controls }: SectionProps): ReactElement | null {
+function LabelList({ controls, session }: SectionProps & { session: Session }): ReactElement {
   const { camera, nfc } = controls;
-  const { session, openEventId } = useStore(controls.app);
+  const { openEventId } = useStore(controls.app);
+  const { view } = useStore(session.viewState);
   const isCameraActive = useFlag(camera.isActive);
   const isNfcReading = useFlag(nfc.isReading);
   const [text, setText] = useState('');
-  if (!session) return null;
+  const getStage = (itemId: string): string | undefined =>
+    openEventId ? view.getLine(openEventId, itemId)?.stage : undefined;
 
   const renderQrButton = (label: string, code: string): ReactElement => (
     <PanelButton
@@ -43,9 +46,7 @@ export function LabelSection({ controls }: SectionProps): ReactElement | null {
   );
 
   return (
-    <PanelSection
-      title={`Labels: ${(openEventId && session.view.getEvent(openEventId)?.name) ?? 'catalogue'}`}
-    >
+    <PanelSection title={`Labels: ${(openEventId && view.getEvent(openEventId)?.name) ?? 'catalogue'}`}>
       <PanelNote>Open Camera or NFC in the app, then press a code to present it.</PanelNote>
       <PanelInput placeholder="Search the catalogue, or type any code" value={text} onChangeText={setText} />
       <PanelRow>
@@ -55,8 +56,8 @@ export function LabelSection({ controls }: SectionProps): ReactElement | null {
         {renderNfcButton('Unknown NFC', UNKNOWN_NFC_UID)}
       </PanelRow>
       <ScrollView nestedScrollEnabled style={{ maxHeight: 260 }} contentContainerStyle={{ gap: 4 }}>
-        {listItems(session.view, openEventId, text.trim()).map(({ id, name, qrCode, nfcUid }) => (
-          <PanelRow key={id} label={name}>
+        {listItems(view, openEventId, text.trim()).map(({ id, name, qrCode, nfcUid }) => (
+          <PanelRow key={id} label={[name, getStage(id)].filter(Boolean).join(' · ')}>
             {nfcUid && renderNfcButton('NFC', nfcUid)}
             {qrCode && renderQrButton(qrCode, qrCode)}
           </PanelRow>
@@ -64,4 +65,9 @@ export function LabelSection({ controls }: SectionProps): ReactElement | null {
       </ScrollView>
     </PanelSection>
   );
+}
+
+export function LabelSection({ controls }: SectionProps): ReactElement | null {
+  const { session } = useStore(controls.app);
+  return session && <LabelList controls={controls} session={session} />;
 }

@@ -12,7 +12,7 @@ import { styles } from './BrandScreen.styles';
 
 const COMPACT_MAX_HEIGHT = 700;
 /** An open keyboard leaves less than this, and then the form needs all of it. */
-const BRAND_MIN_HEIGHT = 580;
+const BRAND_MIN_HEIGHT = 540;
 
 interface BrandScreenProps {
   /** The content of the card. */
