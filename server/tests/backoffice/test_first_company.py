@@ -16,9 +16,9 @@ from aiosmtpd.handlers import Mailbox
 
 from dev.mailers import extract_code
 from dev.temporary_database import create_temporary_database
+from dev.waiting import TIMEOUT_SECONDS, wait_until
 from tests.backoffice.office import SAMPLE_DIRECTORY, SAMPLE_KINDS
 from tests.sync.records import build_record, build_scan
-from tests.waiting import TIMEOUT_SECONDS, wait_until
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 PRODUCTION_ENTRY = "roadcase.production:create_production_app"
