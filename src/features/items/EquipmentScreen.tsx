@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findItemByRead } from '../../domain/codes';
+import { CardList } from '../../shared/components/CardList';
+import { EmptyState } from '../../shared/components/EmptyState';
+import { Fab } from '../../shared/components/Fab';
+import { FilterChips } from '../../shared/components/FilterChips';
+import { Header } from '../../shared/components/Header';
+import { NoResultsState } from '../../shared/components/NoResultsState';
+import { Screen } from '../../shared/components/Screen';
+import { SearchField } from '../../shared/components/SearchField';
+import { SyncBanner } from '../../sync/components/SyncBanner';
+import { useSession } from '../../sync/SessionContext';
+import { useFocusedViewState } from '../../sync/useFocusedViewState';
+import { EquipmentTiles } from './EquipmentTiles';
+import { ItemRow } from './ItemRow';
+import { STATUS_FILTERS, useCatalogue, type StatusFilter } from './useCatalogue';
+
+export function EquipmentScreen(): ReactElement {
+  const { t } = useTranslation(['items', 'common']);
+  const navigation = useNavigation();
+  const session = useSession();
+  const viewState = useFocusedViewState();
+  const [typedQuery, setTypedQuery] = useState('');
+  const [filter, setFilter] = useState<StatusFilter>('all');
+  const query = useDeferredValue(typedQuery).trim();
+  const { isEmpty, matchCount, items } = useCatalogue(viewState, query, filter);
+  const sections = useMemo(() => [{ key: 'items', rows: items }], [items]);
+
+  const openItem = (itemId: string): void => navigation.navigate('ItemDetail', { itemId });
+  const registerItem = (): void => navigation.navigate('RegisterItem', {});
+  const getFilterName = (value: StatusFilter): string =>
+    value === 'all' ? t('equipment.all') : t(`common:itemStatus.${value}`);
+  const filterOptions = STATUS_FILTERS.map((value) => ({
+    value,
+    label:
+      value === filter
+        ? t('equipment.filterWithCount', { filter: getFilterName(value), count: items.length })
+        : getFilterName(value),
+  }));
+
+  // A keyboard-mode barcode scanner types the code and then presses Enter.
+  function openTypedCode(): void {
+    const item = findItemByRead(session.view, { code: typedQuery, method: 'manual' });
+    if (item) openItem(item.id);
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (isEmpty) {
+      return (
+        <EmptyState
+          icon="package-variant-closed"
+          title={t('equipment.emptyTitle')}
+          message={t('equipment.emptyMessage')}
+          action={{ label: t('register.title'), icon: 'plus', onPress: registerItem }}
+        />
+      );
+    }
+    if (matchCount === 0) return <NoResultsState query={query} />;
+    return (
+      <EmptyState
+        icon="filter-outline"
+        tone="neutral"
+        title={t('equipment.noMatchTitle')}
+        message={t('equipment.noMatchMessage', { status: getFilterName(filter) })}
+        secondaryAction={{ label: t('equipment.showAll'), onPress: () => setFilter('all') }}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      hasTabBar
+      isScrollable={false}
+      banner={<SyncBanner />}
+      fab={!isEmpty && <Fab accessibilityLabel={t('register.title')} onPress={registerItem} />}
+      header={
+        <Header title={t('common:tabs.Equipment')}>
+          <SearchField
+            value={typedQuery}
+            onChangeText={setTypedQuery}
+            onSubmitEditing={openTypedCode}
+            placeholder={t('equipment.searchPlaceholder')}
+          />
+        </Header>
+      }
+    >
+      <CardList
+        // A new search starts at the top.
+        key={query}
+        hasTabBar
+        hasFab
+        sections={sections}
+        getRowKey={(item) => item.id}
+        renderRow={(item) => <ItemRow item={item} onPress={() => openItem(item.id)} />}
+        onRefresh={() => session.syncNow()}
+        empty={renderEmptyState()}
+        header={
+          !isEmpty && (
+            <>
+              {query === '' && <EquipmentTiles view={viewState.view} />}
+              <FilterChips options={filterOptions} value={filter} onChange={setFilter} />
+            </>
+          )
+        }
+        footer={isEmpty && <EquipmentTiles view={viewState.view} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { findOpenJobs, getJobName } from '../../domain/jobs';
+import type { Item } from '../../domain/records';
+import { describeItem } from '../../scanner/picker/describeItem';
+import { ItemIconTile } from '../../shared/components/ItemIconTile';
+import { ItemStatusChip } from '../../shared/components/ItemStatusChip';
+import { ListRow } from '../../shared/components/ListRow';
+import { useSession } from '../../sync/SessionContext';
+
+/** An item that is out names its job instead of its category. */
+export function ItemRow({ item, onPress }: { item: Item; onPress: () => void }): ReactElement {
+  const { view } = useSession();
+  const [job] = item.status === 'out' ? findOpenJobs(view, item.id) : [];
+  return (
+    <ListRow
+      left={<ItemIconTile item={item} />}
+      title={item.name}
+      subtitle={describeItem(item, job && getJobName(job))}
+      right={<ItemStatusChip status={item.status} />}
+      onPress={onPress}
+    />
+  );
+}

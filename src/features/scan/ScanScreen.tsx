@@ -1,0 +1,74 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listRecentReturns } from '../../domain/recentReturns';
+import { listUndoEntries } from '../../scanner/check/undoHistory';
+import { useScanCheck } from '../../scanner/check/useScanCheck';
+import { ScannerLayout } from '../../scanner/input/ScannerLayout';
+import { EmptyState } from '../../shared/components/EmptyState';
+import { Header } from '../../shared/components/Header';
+import { SegmentedControl } from '../../shared/components/SegmentedControl';
+import type { ScanTarget } from '../../shared/scanTypes';
+import { SyncBanner } from '../../sync/components/SyncBanner';
+import { useSession } from '../../sync/SessionContext';
+import { useFocusedViewState } from '../../sync/useFocusedViewState';
+import { RecentReturnList } from './RecentReturnList';
+import { useLookUp } from './useLookUp';
+
+type ScanPurpose = 'lookUp' | 'return';
+
+const RETURN_TARGET: ScanTarget = { kind: 'anyReturn' };
+
+export function ScanScreen(): ReactElement {
+  const { t } = useTranslation(['scan', 'check']);
+  const session = useSession();
+  const viewState = useFocusedViewState();
+  const [purpose, setPurpose] = useState<ScanPurpose>('lookUp');
+  const { scannerProps, undoEntry } = useScanCheck(RETURN_TARGET);
+  const { scanFeedback } = scannerProps;
+  const lookUp = useLookUp(scanFeedback);
+  const isReturning = purpose === 'return';
+  const returns = useMemo(() => {
+    const undoEntries = isReturning ? listUndoEntries(session.values) : [];
+    return listRecentReturns(viewState.view, session.user.id, undoEntries, session.getNowMs());
+  }, [isReturning, session, viewState]);
+
+  function selectPurpose(nextPurpose: ScanPurpose): void {
+    // A prompt that is still open would act for the previous purpose.
+    scanFeedback.clearFeedback();
+    setPurpose(nextPurpose);
+  }
+
+  const title = t(isReturning ? 'check:target.anyReturn' : 'lookUp.title');
+  return (
+    <ScannerLayout
+      hasTabBar
+      initialMode="camera"
+      title={title}
+      header={<Header title={title} />}
+      summary={returns.length > 0 ? t('return.count', { count: returns.length }) : t(`${purpose}.hint`)}
+      scanFeedback={scanFeedback}
+      onRead={isReturning ? scannerProps.onRead : lookUp}
+      onSweep={isReturning ? scannerProps.onSweep : undefined}
+      isCameraExpanded={returns.length === 0}
+      footer={
+        <SegmentedControl
+          accessibilityLabel={t('purpose')}
+          options={[
+            { value: 'lookUp', label: t('lookUp.mode'), icon: 'magnify' },
+            { value: 'return', label: t('return.mode'), icon: 'keyboard-return', tone: 'info' },
+          ]}
+          value={purpose}
+          onChange={selectPurpose}
+        />
+      }
+    >
+      <SyncBanner />
+      {isReturning ? (
+        <RecentReturnList returns={returns} onUndo={undoEntry} />
+      ) : (
+        <EmptyState icon="line-scan" title={t('lookUp.emptyTitle')} message={t('lookUp.emptyMessage')} />
+      )}
+    </ScannerLayout>
+  );
+}
