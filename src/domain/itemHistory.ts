@@ -56,7 +56,13 @@ function listOrderEntries(view: RecordView, itemId: string): ItemHistoryEntry[] 
   return view.getItemOrders(itemId).flatMap(({ id, openedAt, closedAt, closedBy, result }) => {
     const entries: ItemHistoryEntry[] = [{ kind: 'order_opened', id, at: openedAt }];
     if (closedAt !== null) {
-      entries.unshift({ kind: 'order_closed', id, at: closedAt, userName: getUserName(view, closedBy), result });
+      entries.unshift({
+        kind: 'order_closed',
+        id,
+        at: closedAt,
+        userName: getUserName(view, closedBy),
+        result,
+      });
     }
     return entries;
   });

@@ -73,7 +73,9 @@ export function EquipmentTiles({ view }: { view: RecordView }): ReactElement {
           icon="alert-outline"
           tone="danger"
           title={t('tiles.incidents')}
-          detail={incidentCount === 0 ? t('tiles.noneThisWeek') : t('tiles.thisWeek', { count: incidentCount })}
+          detail={
+            incidentCount === 0 ? t('tiles.noneThisWeek') : t('tiles.thisWeek', { count: incidentCount })
+          }
           onPress={() => navigation.navigate('Incidents')}
         />
       </View>

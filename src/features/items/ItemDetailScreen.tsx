@@ -31,7 +31,10 @@ export function ItemDetailScreen({ route, navigation }: ItemDetailProps): ReactE
   return <ItemDetail key={item.id} item={item} navigation={navigation} />;
 }
 
-function ItemDetail({ item, navigation }: { item: Item } & Pick<ItemDetailProps, 'navigation'>): ReactElement {
+function ItemDetail({
+  item,
+  navigation,
+}: { item: Item } & Pick<ItemDetailProps, 'navigation'>): ReactElement {
   const { t } = useTranslation('items');
   const session = useSession();
   const history = useItemHistory(item);

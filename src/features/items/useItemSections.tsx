@@ -31,7 +31,11 @@ export function useItemSections(
   const upcomingEvents = useRecords((view) => listUpcomingEvents(view, itemId, nowMs), [itemId, nowMs]);
 
   const contentRows = contents.map(({ item: child }) => (
-    <ItemRow key={child.id} item={child} onPress={() => navigation.push('ItemDetail', { itemId: child.id })} />
+    <ItemRow
+      key={child.id}
+      item={child}
+      onPress={() => navigation.push('ItemDetail', { itemId: child.id })}
+    />
   ));
   const eventRows = upcomingEvents.map(({ event, line }) => (
     <ListRow
@@ -40,7 +44,10 @@ export function useItemSections(
       title={event.name}
       subtitle={formatDateTime(event.startAt)}
       right={
-        <Chip label={t(`common:lineStage.${line.stage}`)} tone={line.stage === 'pending' ? 'warning' : 'success'} />
+        <Chip
+          label={t(`common:lineStage.${line.stage}`)}
+          tone={line.stage === 'pending' ? 'warning' : 'success'}
+        />
       }
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
     />

@@ -52,7 +52,9 @@ function DispatchDetail({ movement, onBack }: { movement: Movement; onBack: () =
         {...scannerProps}
         initialMode="camera"
         title={targetLabel}
-        header={<DispatchHeader title={t('detail.return')} name={name} summary={summary} onBack={scanner.close} />}
+        header={
+          <DispatchHeader title={t('detail.return')} name={name} summary={summary} onBack={scanner.close} />
+        }
         summary={summary.progressText}
         progress={summary.progress}
         footer={
@@ -73,7 +75,9 @@ function DispatchDetail({ movement, onBack }: { movement: Movement; onBack: () =
       isScrollable={false}
       header={<DispatchHeader title={t('detail.title')} name={name} summary={summary} onBack={onBack} />}
       banner={<SyncBanner />}
-      footer={isOpen && <Button isFlexible icon="line-scan" label={t('detail.return')} onPress={scanner.open} />}
+      footer={
+        isOpen && <Button isFlexible icon="line-scan" label={t('detail.return')} onPress={scanner.open} />
+      }
     >
       <DispatchItemList
         movement={movement}

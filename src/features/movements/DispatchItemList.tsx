@@ -43,7 +43,9 @@ export function DispatchItemList({ movement, header, onReturnByHand }: DispatchI
     return (
       <ListRow
         {...content}
-        right={isReturned ? <Icon name="check-circle" color="success" /> : <ItemStatusChip status={item.status} />}
+        right={
+          isReturned ? <Icon name="check-circle" color="success" /> : <ItemStatusChip status={item.status} />
+        }
         onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
       />
     );

@@ -9,7 +9,13 @@ import { IconTile } from '../../shared/components/IconTile';
 import { ListRow } from '../../shared/components/ListRow';
 import { useMovementSummary } from './useMovementSummary';
 
-export function DispatchRow({ movement, onPress }: { movement: Movement; onPress: () => void }): ReactElement {
+export function DispatchRow({
+  movement,
+  onPress,
+}: {
+  movement: Movement;
+  onPress: () => void;
+}): ReactElement {
   const { t } = useTranslation('movements');
   const { isOverdue, dateText, progressText } = useMovementSummary(movement);
   const icon =

@@ -46,7 +46,8 @@ export function NewDispatchScreen({ navigation }: RootScreenProps<'NewDispatch'>
   }
 
   function addPickedItem(item: Item): void {
-    if (item.isCase) navigation.navigate('CaseView', { target: DRAFT_TARGET, caseId: item.id, method: 'manual' });
+    if (item.isCase)
+      navigation.navigate('CaseView', { target: DRAFT_TARGET, caseId: item.id, method: 'manual' });
     else void checkByHand(item.id);
   }
 

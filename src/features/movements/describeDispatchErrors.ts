@@ -18,7 +18,7 @@ function describeError(t: MovementsTranslator, field: DispatchField, error: Fiel
       return t('errors.pastDate');
     case 'blockedItems': {
       const [item] = error.items;
-      return t('errors.blockedItems', { count: error.items.length, item: item && describeItem(item) });
+      return t('errors.blockedItems', { count: error.items.length, item: item ? describeItem(item) : '' });
     }
     default:
       return t(field === 'entries' ? 'errors.itemsRequired' : 'errors.destinationRequired');

@@ -63,7 +63,10 @@ export function useDispatchForm(onFinished: () => void): DispatchFormState {
       return;
     }
     const jobNames = Array.from(new Set(previousJobs.map(getJobName)));
-    showToast({ title: t('form.saved'), detail: joinLines(jobNames.map((job) => t('check:movedFrom', { job }))) });
+    showToast({
+      title: t('form.saved'),
+      detail: joinLines(jobNames.map((job) => t('check:movedFrom', { job }))),
+    });
     onFinished();
   }
 

@@ -28,7 +28,11 @@ export function RecentReturnList({ returns, onUndo }: RecentReturnListProps): Re
       ]}
       getRowKey={({ item }) => item.id}
       empty={
-        <EmptyState icon="keyboard-return" title={t('return.emptyTitle')} message={t('return.emptyMessage')} />
+        <EmptyState
+          icon="keyboard-return"
+          title={t('return.emptyTitle')}
+          message={t('return.emptyMessage')}
+        />
       }
       renderRow={({ item, jobs, at, undoEntry }) => (
         <ListRow
