@@ -46,7 +46,10 @@ test.describe('with an empty catalogue', () => {
     company,
     openPhone,
   }) => {
-    const phonesByDestination = { 'Studio A': phone, 'Studio B': await openPhone(company.getUser('warehouse')) };
+    const phonesByDestination = {
+      'Studio A': phone,
+      'Studio B': await openPhone(company.getUser('warehouse')),
+    };
     for (const [destination, offlinePhone] of Object.entries(phonesByDestination)) {
       await offlinePhone.setOnline(false);
       await offlinePhone.navigate('NewDispatch');
@@ -87,7 +90,11 @@ test.describe('with a catalogue', () => {
     },
   });
 
-  test('attaches an NFC tag, by which a colleague then finds the item', async ({ phone, company, openPhone }) => {
+  test('attaches an NFC tag, by which a colleague then finds the item', async ({
+    phone,
+    company,
+    openPhone,
+  }) => {
     await phone.navigate('ItemDetail', { itemId: company.getItemId('mixer') });
     await phone.getButton('Attach a label').click();
     await phone.getButton('Scan a label').click();

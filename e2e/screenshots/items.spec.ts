@@ -34,7 +34,10 @@ test.describe('with the demo company', () => {
       ['Lost', 'item-lost'],
     ] as const) {
       await phone.getButton(filter).click();
-      await phone.getButton(new RegExp(` · .*${filter}$`)).first().click();
+      await phone
+        .getButton(new RegExp(` · .*${filter}$`))
+        .first()
+        .click();
       await expect(phone.getText('Labels')).toBeVisible();
       await capture(name);
       await scrollToEnd();

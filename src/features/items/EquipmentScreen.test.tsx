@@ -9,7 +9,8 @@ const items = [
   createItem({ id: 'drape', name: 'Décor drape', category: 'Staging' }),
 ];
 const movements = [createMovement({ itemIds: ['mixer'], expectedReturn: '2020-01-01' })];
-const renderEquipment = () => renderScreen('Tabs', { screen: 'Equipment' }, { records: { items, movements } });
+const renderEquipment = () =>
+  renderScreen('Tabs', { screen: 'Equipment' }, { records: { items, movements } });
 
 it('counts open and overdue dispatches on their tile', async () => {
   await renderEquipment();

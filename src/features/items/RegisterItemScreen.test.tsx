@@ -21,7 +21,10 @@ it('saves a tag read under its code type, with a suggested category', async () =
   typeText('Name', 'Subwoofer');
   await pressControl('Audio');
   await pressControl('Save');
-  expect(getSession().view.getItemByCode('04A71C5E')).toMatchObject({ nfcUid: '04A71C5E', category: 'Audio' });
+  expect(getSession().view.getItemByCode('04A71C5E')).toMatchObject({
+    nfcUid: '04A71C5E',
+    category: 'Audio',
+  });
 });
 
 it('keeps the form when the write fails', async () => {
