@@ -1,6 +1,6 @@
 import { foldText } from '../shared/utils/foldText';
 import { getDisplayCode } from './codes';
-import { compareText } from './itemOrder';
+import { compareText, mergeSorted } from './itemOrder';
 import type { Item } from './records';
 import type { RecordView } from './recordView';
 
@@ -50,17 +50,8 @@ export function createEntries(items: readonly Item[]): SearchEntry[] {
   });
 }
 
-function mergeEntries(left: SearchEntry[], right: SearchEntry[]): SearchEntry[] {
-  const merged: SearchEntry[] = [];
-  let rightIndex = 0;
-  for (const entry of left) {
-    for (let next = right[rightIndex]; next && next.sortKey < entry.sortKey; next = right[rightIndex]) {
-      merged.push(next);
-      rightIndex += 1;
-    }
-    merged.push(entry);
-  }
-  return merged.concat(right.slice(rightIndex));
+function compareEntries(left: SearchEntry, right: SearchEntry): number {
+  return compareText(left.sortKey, right.sortKey);
 }
 
 function joinField(entries: SearchEntry[], field: SearchField): JoinedField {
@@ -81,9 +72,10 @@ export function getSearchIndex(view: RecordView): SearchIndex {
   const previousSource = previous?.source ?? [];
   const staleItems = new Set(previousSource.filter((item, index) => item !== source[index]));
   const newEntries = createEntries(source.filter((item, index) => item !== previousSource[index]));
-  const entries = mergeEntries(
+  const entries = mergeSorted(
     previous?.entries.filter((entry) => !staleItems.has(entry.item)) ?? [],
-    newEntries.sort((left, right) => compareText(left.sortKey, right.sortKey)),
+    newEntries.sort(compareEntries),
+    compareEntries,
   );
   const joinedFields = {
     text: joinField(entries, 'text'),

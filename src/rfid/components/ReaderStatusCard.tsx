@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '../../shared/components/Chip';
 import { IconTile } from '../../shared/components/IconTile';
@@ -9,6 +9,9 @@ import { RowGroup } from '../../shared/components/RowGroup';
 import { useTheme } from '../../shared/theme/useTheme';
 import { useReaderState } from '../ReaderContext';
 import { isBatteryLow } from '../readerState';
+
+/** In points of scaled text. A narrower row omits the icon, or the reader's name would break mid-word. */
+const MIN_WIDTH_WITH_ICON = 360;
 
 function BatteryChip({ percent }: { percent: number }): ReactElement {
   const { t } = useTranslation('reader');
@@ -29,6 +32,7 @@ export function ReaderStatusCard({ onPress }: { onPress?: () => void }): ReactEl
   const { t } = useTranslation('reader');
   const { colors } = useTheme();
   const { pairedReader, connection, batteryPercent } = useReaderState((state) => state);
+  const { width, fontScale } = useWindowDimensions();
   if (!pairedReader) return null;
 
   const isAvailable = connection === 'connected' || connection === 'connecting';
@@ -39,10 +43,12 @@ export function ReaderStatusCard({ onPress }: { onPress?: () => void }): ReactEl
         title={pairedReader.name}
         subtitle={t(`connection.${connection}`)}
         left={
-          <IconTile
-            icon={isAvailable ? 'bluetooth' : 'bluetooth-off'}
-            tone={isAvailable ? 'info' : 'warning'}
-          />
+          width / fontScale >= MIN_WIDTH_WITH_ICON && (
+            <IconTile
+              icon={isAvailable ? 'bluetooth' : 'bluetooth-off'}
+              tone={isAvailable ? 'info' : 'warning'}
+            />
+          )
         }
         right={connection === 'connecting' ? <ActivityIndicator color={colors.primary} /> : battery}
         onPress={onPress}

@@ -37,11 +37,13 @@ export function SweepGroupTiles({
   if (hasList) groups.push('notListed');
   groups.push('unknown');
   if (rowsByGroup.refused.length > 0) groups.push('refused');
+  // With an odd count, the first three share a row, so that no tile stands alone.
+  const narrowTileCount = groups.length % 2 === 1 ? 3 : 0;
 
   return (
     <View style={styles.grid}>
-      {groups.map((group) => (
-        <View key={group} style={styles.cell}>
+      {groups.map((group, index) => (
+        <View key={group} style={[styles.cell, index < narrowTileCount && styles.narrowCell]}>
           <CountTile
             count={rowsByGroup[group].length}
             label={group === 'notListed' ? notListedLabel : t(`groups.${group}`)}
@@ -58,4 +60,5 @@ export function SweepGroupTiles({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cell: { flexDirection: 'row', flexGrow: 1, flexBasis: '40%' },
+  narrowCell: { flexBasis: '28%' },
 });

@@ -24,7 +24,7 @@ export const sweep = {
   reasons: {
     outOnOtherJob: 'Still out on {{job}}',
     neverPicked: 'Never picked',
-    returnsFrom: 'Returns from {{job}}',
+    returnsFrom: 'From {{job}}',
     alsoOnJob: 'Also on {{job}}',
     swapFor: 'Swap for {{code}}',
     lost: 'Was reported lost',
