@@ -15,6 +15,7 @@ from aiosmtpd.controller import Controller
 from aiosmtpd.handlers import Mailbox
 
 from dev.mailers import extract_code
+from dev.server_process import find_free_port
 from dev.temporary_database import create_temporary_database
 from dev.waiting import TIMEOUT_SECONDS, wait_until
 from tests.backoffice.office import SAMPLE_DIRECTORY, SAMPLE_KINDS
@@ -33,9 +34,7 @@ def environment():
 
 @pytest.fixture
 def smtp_server(tmp_path):
-    with socket.create_server(("127.0.0.1", 0)) as probe:
-        port = probe.getsockname()[1]
-    controller = Controller(Mailbox(tmp_path / "mail"), hostname="127.0.0.1", port=port)
+    controller = Controller(Mailbox(tmp_path / "mail"), hostname="127.0.0.1", port=find_free_port())
     controller.start()
     yield controller
     controller.stop()
