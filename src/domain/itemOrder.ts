@@ -7,6 +7,15 @@ export function compareText(left: string, right: string): number {
   return left < right ? -1 : 1;
 }
 
+function getSortKey(item: Item, foldedName: string): string {
+  return `${foldedName}\n${getDisplayCode(item) ?? item.id}`;
+}
+
+/** The order of `sortByItemName`, for a few comparisons. */
+export function compareItemNames(left: Item, right: Item): number {
+  return compareText(getSortKey(left, foldText(left.name)), getSortKey(right, foldText(right.name)));
+}
+
 /** Sorts by name, then code. Compares keys, because `localeCompare` makes a native call per pair on Hermes. */
 export function sortByItemName<Row>(rows: readonly Row[], getItem: (row: Row) => Item): Row[] {
   const nameKeys = new Map<string, string>();
@@ -15,7 +24,7 @@ export function sortByItemName<Row>(rows: readonly Row[], getItem: (row: Row) =>
       const item = getItem(row);
       const nameKey = nameKeys.get(item.name) ?? foldText(item.name);
       nameKeys.set(item.name, nameKey);
-      return { row, key: `${nameKey}\n${getDisplayCode(item) ?? item.id}` };
+      return { row, key: getSortKey(item, nameKey) };
     })
     .sort((left, right) => compareText(left.key, right.key))
     .map(({ row }) => row);

@@ -1,12 +1,15 @@
 import fc from 'fast-check';
 
+import type { ScenarioItem } from '../../dev/testing/checkScenario';
 import { createCheckScenario, createEventTarget } from '../../dev/testing/checkScenario';
 import { createItem } from '../../dev/testing/factories';
 import type { CheckStage } from '../shared/scanTypes';
 import type { LineEntry } from './lineGroups';
-import { groupLines, orderLines, updateOrderedLines } from './lineGroups';
+import { createLineGroupSelector } from './lineGroups';
 import { countStages, getCurrentStage, getProgress, isStageComplete } from './progress';
+import type { RecordView } from './recordView';
 import { CHECK_STAGES } from './stages';
+import { planUndo } from './undo';
 
 const getIds = (entries: readonly LineEntry[]) => entries.map(({ item }) => item.id);
 
@@ -19,13 +22,15 @@ function createScenario() {
   ]);
 }
 
-describe('groupLines', () => {
+const selectGroups = (view: RecordView, stage: CheckStage) => createLineGroupSelector('event-1', stage)(view);
+
+describe('line groups', () => {
   it.each<[CheckStage, string[], string[]]>([
     ['pick', ['pending'], ['picked', 'loaded']],
     ['load', ['picked', 'pending'], ['loaded']],
     ['return', ['loaded', 'picked', 'pending'], []],
   ])('on %s has Pending %j and Checked %j', (stage, pending, checked) => {
-    const groups = groupLines(orderLines(createScenario().view, 'event-1'), stage);
+    const groups = selectGroups(createScenario().view, stage);
 
     expect([groups.pending, groups.checked, groups.returned].map(getIds)).toEqual([
       pending,
@@ -33,78 +38,92 @@ describe('groupLines', () => {
       ['returned'],
     ]);
   });
+
+  it('orders pending cases before other items', () => {
+    const { view } = createCheckScenario([
+      { id: 'amplifier', name: 'Amplifier', stage: 'pending' },
+      { id: 'rack', name: 'Rack', isCase: true, stage: 'pending' },
+    ]);
+
+    expect(getIds(selectGroups(view, 'pick').pending)).toEqual(['rack', 'amplifier']);
+  });
 });
 
-it('orders cases before other items', () => {
-  const { view } = createCheckScenario([
-    { id: 'amplifier', name: 'Amplifier', stage: 'pending' },
-    { id: 'rack', name: 'Rack', isCase: true, stage: 'pending' },
-  ]);
-
-  expect(getIds(orderLines(view, 'event-1').byName)).toEqual(['rack', 'amplifier']);
-});
-
-describe('updateOrderedLines', () => {
-  it('returns the previous result when no line changed', () => {
+describe('a line group selector', () => {
+  it('returns its previous result after a change outside the event', () => {
     const { view } = createScenario();
-    const lines = orderLines(view, 'event-1');
+    const select = createLineGroupSelector('event-1', 'pick');
+    const previous = select(view);
 
-    expect(updateOrderedLines(view, 'event-1', lines)).toBe(lines);
+    view.applyChanges({ saved: { items: [createItem({ id: 'unlisted' })] }, removedIds: {} });
+
+    expect(select(view)).toBe(previous);
   });
 
-  it('replaces only the entry of the scanned line, and moves it first by recency', () => {
+  it('puts the scanned line first in Checked and keeps the other entries', () => {
     const scenario = createScenario();
-    const previous = orderLines(scenario.view, 'event-1');
+    const select = createLineGroupSelector('event-1', 'pick');
+    const previous = select(scenario.view);
+
     scenario.scanItem(createEventTarget('pick'), 'pending');
 
-    const lines = updateOrderedLines(scenario.view, 'event-1', previous);
-
-    expect(getIds(lines.byName.filter((entry) => !previous.byName.includes(entry)))).toEqual(['pending']);
-    expect(getIds(lines.byRecency)[0]).toBe('pending');
+    const { checked } = select(scenario.view);
+    expect(getIds(checked)).toEqual(['pending', 'picked', 'loaded']);
+    expect(checked[1]).toBe(previous.checked[0]);
   });
 
-  it('sorts again after an item is renamed', () => {
+  it('moves a renamed item', () => {
     const { view } = createScenario();
-    const previous = orderLines(view, 'event-1');
+    const select = createLineGroupSelector('event-1', 'load');
+    select(view);
+
     view.applyChanges({
       saved: { items: [createItem({ id: 'picked', name: 'Zoom lens' })] },
       removedIds: {},
     });
 
-    expect(getIds(updateOrderedLines(view, 'event-1', previous).byName)).toEqual([
-      'pending',
-      'loaded',
-      'returned',
-      'picked',
-    ]);
+    expect(getIds(select(view).pending)).toEqual(['pending', 'picked']);
   });
 
-  it('equals a full sort after any sequence of checks', () => {
-    const itemIds = ['a', 'b', 'c', 'd', 'e', 'unlisted'];
-    const checks = fc.array(fc.tuple(fc.constantFrom(...CHECK_STAGES), fc.subarray(itemIds)));
-    const getTimes = (entries: readonly LineEntry[]) => entries.map(({ line }) => line.updatedAt);
-    fc.assert(
-      fc.property(checks, (sequence) => {
-        const items = itemIds.map((id) => ({
-          id,
-          stage: id === 'unlisted' ? undefined : ('pending' as const),
-        }));
-        const scenario = createCheckScenario(items, { role: 'lead' });
-        let lines = orderLines(scenario.view, 'event-1');
-        for (const [stage, ids] of sequence) {
-          scenario.checkItems(
-            createEventTarget(stage),
-            ids.map((itemId) => ({ kind: 'add', itemId })),
-          );
-          lines = updateOrderedLines(scenario.view, 'event-1', lines);
-        }
+  it('catches up after more changes than the view lists', () => {
+    const itemIds = Array.from({ length: 600 }, (_, index) => `item-${index}`);
+    const scenario = createCheckScenario(itemIds.map((id) => ({ id, stage: 'pending' })));
+    const select = createLineGroupSelector('event-1', 'load');
+    select(scenario.view);
 
-        const expected = orderLines(scenario.view, 'event-1');
-        expect(lines.byName).toEqual(expected.byName);
-        expect(new Set(lines.byRecency)).toEqual(new Set(expected.byRecency));
-        expect(getTimes(lines.byRecency)).toEqual(getTimes(expected.byRecency));
-      }),
-      { seed: 1, numRuns: 50 },
+    scenario.checkItems(createEventTarget('load'), itemIds);
+
+    expect(select(scenario.view).checked).toHaveLength(600);
+  });
+
+  it('equals a full sort after any sequence of checks and undos', () => {
+    const itemIds = ['a', 'b', 'c', 'd', 'e', 'unlisted'];
+    const items = itemIds.map((id): ScenarioItem => ({
+      id,
+      isCase: id === 'c',
+      stage: id === 'unlisted' ? undefined : 'pending',
+    }));
+    const stages = fc.constantFrom(...CHECK_STAGES);
+    fc.assert(
+      fc.property(
+        stages,
+        fc.array(fc.tuple(stages, fc.subarray(itemIds), fc.boolean())),
+        (tabStage, checks) => {
+          const scenario = createCheckScenario(items, { role: 'lead' });
+          const select = createLineGroupSelector('event-1', tabStage);
+          for (const [stage, ids, isUndone] of checks) {
+            const { undoEntries } = scenario.checkItems(
+              createEventTarget(stage),
+              ids.map((itemId) => ({ kind: 'add', itemId })),
+            );
+            select(scenario.view);
+            if (isUndone) scenario.runAction((context) => planUndo(context, undoEntries));
+          }
+
+          expect(select(scenario.view)).toEqual(selectGroups(scenario.view, tabStage));
+        },
+      ),
+      { seed: 1, numRuns: 100 },
     );
   });
 });

@@ -1,88 +1,129 @@
 import type { CheckStage } from '../shared/scanTypes';
-import { compareText, mergeSorted, sortByItemName } from './itemOrder';
+import { compareItemNames, compareText, sortByItemName } from './itemOrder';
 import type { Item, PickLine } from './records';
 import type { RecordView } from './recordView';
 import { hasReachedStage } from './stages';
 
-/** Keeps its identity while its line and item are unchanged, so a memoised row does not render again. */
 export interface LineEntry {
   line: PickLine;
   item: Item;
 }
 
-/** An event's lines in both display orders. */
-export interface OrderedLines {
-  /** Cases come first, because one scan of a case checks many lines. */
-  byName: readonly LineEntry[];
-  /** Most recently updated first. */
-  byRecency: readonly LineEntry[];
-}
-
 export type LineGroupName = 'pending' | 'checked' | 'returned';
 
-export type LineGroups = Record<LineGroupName, LineEntry[]>;
+export type LineGroups = Record<LineGroupName, readonly LineEntry[]>;
 
-function compareRecency(left: LineEntry, right: LineEntry): number {
-  return compareText(right.line.updatedAt, left.line.updatedAt);
-}
-
-export function orderLines(view: RecordView, eventId: string): OrderedLines {
-  const entries: LineEntry[] = [];
-  for (const line of view.getEventLines(eventId)) {
-    // A later page of a pull can still bring the item.
-    const item = view.getItem(line.itemId);
-    if (item) entries.push({ line, item });
-  }
-  const sortedEntries = sortByItemName(entries, ({ item }) => item);
-  const byName = [
-    ...sortedEntries.filter(({ item }) => item.isCase),
-    ...sortedEntries.filter(({ item }) => !item.isCase),
-  ];
-  return { byName, byRecency: [...byName].sort(compareRecency) };
-}
-
-/**
- * Brings `previous` up to date in one pass, and returns it when nothing changed.
- * Sorts the whole list only after a line was added, removed or renamed.
- */
-export function updateOrderedLines(view: RecordView, eventId: string, previous: OrderedLines): OrderedLines {
-  if (view.getEventLines(eventId).length !== previous.byName.length) return orderLines(view, eventId);
-
-  const byName: LineEntry[] = [];
-  const replacements = new Map<LineEntry, LineEntry>();
-  for (const entry of previous.byName) {
-    const line = view.getLine(eventId, entry.line.itemId);
-    const item = view.getItem(entry.line.itemId);
-    if (!line || item?.name !== entry.item.name || item.isCase !== entry.item.isCase)
-      return orderLines(view, eventId);
-
-    const currentEntry = line === entry.line && item === entry.item ? entry : { line, item };
-    if (currentEntry !== entry) replacements.set(entry, currentEntry);
-    byName.push(currentEntry);
-  }
-  if (replacements.size === 0) return previous;
-
-  const changedEntries = Array.from(replacements.values()).sort(compareRecency);
-  const unchangedEntries = previous.byRecency.filter((entry) => !replacements.has(entry));
-  return { byName, byRecency: mergeSorted(changedEntries, unchangedEntries, compareRecency) };
-}
+/** Beyond this count of changed items, one sort is faster than an insertion for each. */
+const MAX_INSERTION_COUNT = 64;
 
 export function getLineGroupName(line: PickLine, stage: CheckStage): LineGroupName {
   if (line.stage === 'returned') return 'returned';
   return hasReachedStage(line.stage, stage) ? 'checked' : 'pending';
 }
 
-/** Pending is in name order, with lines that never left last on Return. The other groups are newest first. */
-export function groupLines({ byName, byRecency }: OrderedLines, stage: CheckStage): LineGroups {
-  const groups: LineGroups = { pending: [], checked: [], returned: [] };
-  const notDispatched: LineEntry[] = [];
-  for (const entry of byName) {
-    if (hasReachedStage(entry.line.stage, stage)) continue;
-    (stage === 'return' && entry.line.stage !== 'loaded' ? notDispatched : groups.pending).push(entry);
+/** Cases come first, because one scan of a case checks many lines. On Return, lines that never left come last. */
+function getPendingRank({ line, item }: LineEntry, stage: CheckStage): number {
+  if (stage === 'return' && line.stage !== 'loaded') return 2;
+  return item.isCase ? 0 : 1;
+}
+
+/** Pending is ordered by rank and the other groups newest first. Names break ties. */
+function compareInGroup(
+  left: LineEntry,
+  right: LineEntry,
+  groupName: LineGroupName,
+  stage: CheckStage,
+): number {
+  return groupName === 'pending'
+    ? getPendingRank(left, stage) - getPendingRank(right, stage)
+    : compareText(right.line.updatedAt, left.line.updatedAt);
+}
+
+/** Absent without a line, and while a later page of a pull has yet to bring the item. */
+function findEntry(view: RecordView, eventId: string, itemId: string): LineEntry | undefined {
+  const line = view.getLine(eventId, itemId);
+  const item = line && view.getItem(itemId);
+  return item && { line, item };
+}
+
+function sortIntoGroups(entries: readonly LineEntry[], stage: CheckStage): LineGroups {
+  const entriesByName = sortByItemName(entries, ({ item }) => item);
+  const createGroup = (groupName: LineGroupName): LineEntry[] =>
+    entriesByName
+      .filter(({ line }) => getLineGroupName(line, stage) === groupName)
+      .sort((left, right) => compareInGroup(left, right, groupName, stage));
+  return {
+    pending: createGroup('pending'),
+    checked: createGroup('checked'),
+    returned: createGroup('returned'),
+  };
+}
+
+function removeEntry(groups: LineGroups, entry: LineEntry, stage: CheckStage): LineGroups {
+  const groupName = getLineGroupName(entry.line, stage);
+  const group = groups[groupName].slice();
+  group.splice(group.indexOf(entry), 1);
+  return { ...groups, [groupName]: group };
+}
+
+function insertEntry(groups: LineGroups, entry: LineEntry, stage: CheckStage): LineGroups {
+  const groupName = getLineGroupName(entry.line, stage);
+  const group = groups[groupName].slice();
+  let low = 0;
+  let high = group.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const other = group[middle] ?? entry;
+    const order = compareInGroup(other, entry, groupName, stage) || compareItemNames(other.item, entry.item);
+    if (order < 0) low = middle + 1;
+    else high = middle;
   }
-  for (const entry of byRecency) {
-    const groupName = getLineGroupName(entry.line, stage);
-    if (groupName !== 'pending') groups[groupName].push(entry);
+  group.splice(low, 0, entry);
+  return { ...groups, [groupName]: group };
+}
+
+/**
+ * Returns a selector for one tab's groups. Its first call sorts the event's lines. Later calls move only the
+ * changed entries and keep the identity of all others, so a scan sorts nothing and renders one row.
+ */
+export function createLineGroupSelector(
+  eventId: string,
+  stage: CheckStage,
+): (view: RecordView) => LineGroups {
+  const entriesByItemId = new Map<string, LineEntry>();
+  let groups: LineGroups = { pending: [], checked: [], returned: [] };
+  let source: { view: RecordView; revision: number } | null = null;
+
+  function rebuildGroups(view: RecordView): void {
+    entriesByItemId.clear();
+    for (const { itemId } of view.getEventLines(eventId)) {
+      const entry = findEntry(view, eventId, itemId);
+      if (entry) entriesByItemId.set(itemId, entry);
+    }
+    groups = sortIntoGroups(Array.from(entriesByItemId.values()), stage);
   }
-  return { ...groups, pending: groups.pending.concat(notDispatched) };
+
+  function updateEntry(view: RecordView, itemId: string): void {
+    const previous = entriesByItemId.get(itemId);
+    const entry = findEntry(view, eventId, itemId);
+    if (previous?.line === entry?.line && previous?.item === entry?.item) return;
+
+    if (previous) groups = removeEntry(groups, previous, stage);
+    if (entry) {
+      groups = insertEntry(groups, entry, stage);
+      entriesByItemId.set(itemId, entry);
+    } else {
+      entriesByItemId.delete(itemId);
+    }
+  }
+
+  return (view) => {
+    const changedIds = source?.view === view ? view.getChangedItemIds(source.revision) : null;
+    const uniqueIds = changedIds && new Set(changedIds);
+    if (uniqueIds && uniqueIds.size <= MAX_INSERTION_COUNT)
+      uniqueIds.forEach((itemId) => updateEntry(view, itemId));
+    else rebuildGroups(view);
+    source = { view, revision: view.getItemRevision() };
+    return groups;
+  };
 }

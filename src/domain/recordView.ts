@@ -15,6 +15,11 @@ import type {
  * identity tells whether one changed. Lists have no defined order.
  */
 export interface RecordView {
+  /** Increases with each change to an item or a line. */
+  getItemRevision(): number;
+  /** The items that changed, or whose lines did, after `revision`. Null when there are too many to list. */
+  getChangedItemIds(revision: number): readonly string[] | null;
+
   getEvent(eventId: string): Event | undefined;
   getEvents(): readonly Event[];
 

@@ -15,11 +15,13 @@ import type {
 } from '../domain/records';
 import { getAttendanceId, RECORD_TYPES } from '../domain/records';
 import type { RecordView } from '../domain/recordView';
+import { ChangeLog } from './changeLog';
 import { RecordTable } from './recordTable';
 import { CodeIndex, EventLineIndex, GroupIndex } from './tableIndexes';
 
 /** The phone's records in memory. A change costs in proportion to its own size, not to the catalogue's. */
 export class RecordIndex implements RecordView {
+  private readonly itemChanges = new ChangeLog();
   private readonly itemsByCode = new CodeIndex();
   private readonly itemsByCase = new GroupIndex<Item>((item) => (item.mergedIntoId ? null : item.caseId));
   private readonly linesByEvent = new EventLineIndex();
@@ -31,8 +33,16 @@ export class RecordIndex implements RecordView {
 
   private readonly tables: { [Type in RecordType]: RecordTable<RecordsByType[Type]> } = {
     events: new RecordTable(),
-    items: new RecordTable([this.itemsByCode, this.itemsByCase]),
-    lines: new RecordTable([this.linesByEvent, this.linesByItem]),
+    items: new RecordTable([
+      this.itemsByCode,
+      this.itemsByCase,
+      this.itemChanges.createIndex<Item>((item) => item.id),
+    ]),
+    lines: new RecordTable([
+      this.linesByEvent,
+      this.linesByItem,
+      this.itemChanges.createIndex<PickLine>((line) => line.itemId),
+    ]),
     movements: new RecordTable([this.movementsByItem]),
     orders: new RecordTable([this.ordersByItem]),
     incidents: new RecordTable([this.incidentsByItem]),
@@ -52,6 +62,14 @@ export class RecordIndex implements RecordView {
     const inverse: RecordChanges = { saved: {}, removedIds: {} };
     RECORD_TYPES.forEach((type) => this.invertChangesOfType(type, changes, inverse));
     return inverse;
+  }
+
+  getItemRevision(): number {
+    return this.itemChanges.getRevision();
+  }
+
+  getChangedItemIds(revision: number): readonly string[] | null {
+    return this.itemChanges.getKeysSince(revision);
   }
 
   getEvent(eventId: string): Event | undefined {

@@ -17,7 +17,6 @@ import { styles } from './CheckLayout.styles';
 import { LineDetailsSheet } from './LineDetailsSheet';
 import { StageListContext } from './StageListContext';
 import { StageTabs } from './StageTabs';
-import { useOrderedLines } from './useOrderedLines';
 
 interface CheckLayoutProps {
   event: Event;
@@ -39,7 +38,6 @@ export function CheckLayout({
   const { t } = useTranslation('materialCheck');
   const target = useMemo(() => ({ kind: 'event', eventId, stage }) as const, [eventId, stage]);
   const scanCheck = useScanCheck(target);
-  const lines = useOrderedLines(eventId);
   const counts = useRecords((view) => countStages(view.getEventLines(eventId)), [eventId]);
   /** Null while the search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
@@ -95,9 +93,8 @@ export function CheckLayout({
         value={{
           eventId,
           stage,
-          lines,
           counts,
-          query: query ?? '',
+          query: query?.trim() ?? '',
           onSelectLine: selectLine,
           onSelectStage: selectStage,
         }}

@@ -4,7 +4,6 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LineEntry } from '../../domain/lineGroups';
-import { groupLines } from '../../domain/lineGroups';
 import { isStageComplete } from '../../domain/progress';
 import type { CardListSection } from '../../shared/components/CardList';
 import { CardList } from '../../shared/components/CardList';
@@ -18,7 +17,7 @@ import { LineRow } from './LineRow';
 import { StageCompleteCard } from './StageCompleteCard';
 import type { StageListState } from './StageListContext';
 import { StageListContext } from './StageListContext';
-import { useMatchingLines } from './useMatchingLines';
+import { useLineGroups } from './useLineGroups';
 
 const GROUP_TONES = [
   ['pending', 'warning'],
@@ -35,7 +34,6 @@ export function StageList(): ReactElement | null {
 function GroupedLines({
   eventId,
   stage,
-  lines,
   counts,
   query,
   onSelectLine,
@@ -45,11 +43,10 @@ function GroupedLines({
   const session = useSession();
   const navigation = useNavigation();
   const nowMs = useNow();
-  const matchingLines = useMatchingLines(lines, query);
+  const groups = useLineGroups(eventId, stage, query);
   const hasMissingItems = stage === 'return' && counts.loaded > 0;
 
   const sections = useMemo(() => {
-    const groups = groupLines(matchingLines, stage);
     const missingItemsLink = hasMissingItems && (
       <LinkButton
         label={t('missing.title')}
@@ -64,7 +61,7 @@ function GroupedLines({
       rows: groups[name],
       right: name === 'pending' && missingItemsLink,
     }));
-  }, [matchingLines, stage, hasMissingItems, eventId, navigation, t]);
+  }, [groups, hasMissingItems, eventId, navigation, t]);
 
   return (
     <CardList
@@ -78,7 +75,7 @@ function GroupedLines({
         isStageComplete(counts, stage) && <StageCompleteCard stage={stage} onSelectStage={onSelectStage} />
       }
       empty={
-        lines.byName.length > 0 ? (
+        query !== '' ? (
           <NoResultsState query={query} />
         ) : (
           <EmptyState icon="clipboard-text-outline" title={t('empty.title')} message={t('empty.message')} />

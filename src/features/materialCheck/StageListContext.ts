@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-import type { LineEntry, OrderedLines } from '../../domain/lineGroups';
+import type { LineEntry } from '../../domain/lineGroups';
 import type { StageCounts } from '../../domain/progress';
 import type { CheckStage } from '../../shared/scanTypes';
 
@@ -8,7 +8,6 @@ export interface StageListState {
   eventId: string;
   /** The selected tab. */
   stage: CheckStage;
-  lines: OrderedLines;
   counts: StageCounts;
   query: string;
   onSelectLine: (entry: LineEntry) => void;
