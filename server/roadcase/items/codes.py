@@ -32,15 +32,16 @@ def record_item_codes(
     phone, or None for the back office.
     """
     write.session.flush()
+    # Neither statement joins the two tables: without statistics, such a join is quadratic.
     parameters = {"item_ids": list(item_ids), "user_id": user_id}
     write.execute_sql(
         """
         UPDATE item_codes SET replaced_at = :now, replaced_by = :user_id
-        FROM items
-        WHERE items.id = ANY(:item_ids) AND items.company_id = :company_id
-          AND item_codes.item_id = items.id AND replaced_at IS NULL
-          AND code IS DISTINCT FROM
-              CASE code_type WHEN 'qr' THEN qr_code WHEN 'nfc' THEN nfc_uid ELSE rfid_epc END
+        WHERE item_id = ANY(:item_ids) AND company_id = :company_id AND replaced_at IS NULL
+          AND code IS DISTINCT FROM (
+              SELECT CASE code_type WHEN 'qr' THEN qr_code WHEN 'nfc' THEN nfc_uid ELSE rfid_epc END
+              FROM items WHERE id = item_codes.item_id
+          )
         """,
         **parameters,
     )
@@ -54,8 +55,9 @@ def record_item_codes(
             AS held (code_type, code)
         WHERE items.id = ANY(:item_ids) AND company_id = :company_id
           AND merged_into_id IS NULL AND held.code IS NOT NULL
-          AND held.code NOT IN (
-              SELECT code FROM item_codes WHERE item_id = items.id AND replaced_at IS NULL
+          AND (items.id, held.code) NOT IN (
+              SELECT item_id, code FROM item_codes
+              WHERE item_id = ANY(:item_ids) AND replaced_at IS NULL
           )
         ORDER BY items.id, held.code, held.code_type
         """,
