@@ -4,13 +4,21 @@ import type { ServerConnection, SocketConnection, SocketHandlers } from '../shar
 
 function openSocket(url: string, handlers: SocketHandlers): SocketConnection {
   const socket = new WebSocket(url);
-  socket.onopen = () => handlers.onOpen();
+  let isClosed = false;
+  // Android ignores `close` while the socket is connecting, and then opens it.
+  socket.onopen = () => (isClosed ? socket.close() : handlers.onOpen());
   socket.onmessage = ({ data }) => {
     if (typeof data === 'string') handlers.onMessage(data);
   };
   // A close event follows every error event, so errors need no handler.
   socket.onclose = ({ code }) => handlers.onClose(code);
-  return { send: (data) => socket.send(data), close: () => socket.close() };
+  return {
+    send: (data) => socket.send(data),
+    close() {
+      isClosed = true;
+      socket.close();
+    },
+  };
 }
 
 export function createServerConnection(baseUrl: string): ServerConnection {
