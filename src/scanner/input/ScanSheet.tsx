@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
+import { Keyboard, Modal } from 'react-native';
 
 import { EmptyState } from '../../shared/components/EmptyState';
 import { Header } from '../../shared/components/Header';
@@ -28,6 +28,8 @@ export function ScanSheet({ isVisible, ...contentProps }: ScanSheetProps): React
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
+      // A modal does not avoid a keyboard that was open before it.
+      onShow={() => Keyboard.dismiss()}
       onRequestClose={contentProps.onClose}
     >
       <SingleCodeScanner {...contentProps} isVisible={isShown} />

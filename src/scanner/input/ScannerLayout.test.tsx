@@ -1,6 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { createFakeServices, type FakeServices } from '../../../dev/fakes/services';
 import { createMemoryApi } from '../../../dev/memoryApi/createMemoryApi';
@@ -62,6 +63,24 @@ describe('camera', () => {
     await pressControl('Torch');
 
     expect(services.camera.isTorchOn.get()).toBe(true);
+  });
+
+  it('is released while the keyboard is open', async () => {
+    const { services } = await renderScanner();
+    await pressControl('Camera');
+
+    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }));
+
+    expect(services.camera.isActive.get()).toBe(false);
+  });
+
+  it('closes on the back button of Android', async () => {
+    const { services } = await renderScanner();
+    await pressControl('Camera');
+
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress', {}));
+
+    expect(services.camera.isActive.get()).toBe(Platform.OS !== 'android');
   });
 
   it('keeps the screen awake while it is open', async () => {

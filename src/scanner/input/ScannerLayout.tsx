@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { KeyboardAvoider } from '../../shared/components/KeyboardAvoider';
 import { ProgressBar } from '../../shared/components/ProgressBar';
 import { Text } from '../../shared/components/Text';
+import { useAndroidBack } from '../../shared/hooks/useAndroidBack';
 import { useBottomInset } from '../../shared/hooks/useBottomInset';
 import type { CodeRead } from '../../shared/scanTypes';
 import { spacing } from '../../shared/theme/tokens';
@@ -58,9 +59,14 @@ export function ScannerLayout(props: ScannerLayoutProps): ReactElement {
   const isKeyboardVisible = useIsKeyboardVisible();
   const bottomInset = useBottomInset(props.hasTabBar);
   const paddingBottom = isKeyboardVisible ? spacing.md : Math.max(bottomInset, spacing.md);
-  const isCameraOpen = inputs.mode === 'camera' && !inputs.cameraAccess.isUnavailable;
+  // The camera and the keyboard together would cover a search field in `children`.
+  const isCameraOpen = inputs.mode === 'camera' && !inputs.cameraAccess.isUnavailable && !isKeyboardVisible;
   const isContentVisible = !(isCameraOpen && isCameraExpanded);
+  const isOverTabBar = props.hasTabBar && !isKeyboardVisible;
   const toast = <FeedbackToast scanFeedback={scanFeedback} />;
+  const closeCamera = (): void => inputs.setMode(null);
+  // A screen that opens on the camera has no earlier state to go back to.
+  useAndroidBack(isCameraOpen && props.initialMode !== 'camera', closeCamera);
 
   return (
     <KeyboardAvoider style={styles.screen}>
@@ -69,7 +75,7 @@ export function ScannerLayout(props: ScannerLayoutProps): ReactElement {
           title={props.title}
           inputs={inputs}
           isExpanded={isCameraExpanded}
-          onClose={props.onCloseCamera ?? (() => inputs.setMode(null))}
+          onClose={props.onCloseCamera ?? closeCamera}
         >
           {toast}
         </CameraPanel>
@@ -98,7 +104,7 @@ export function ScannerLayout(props: ScannerLayoutProps): ReactElement {
         </View>
       )}
 
-      <View style={[styles.dock, { paddingBottom }, props.hasTabBar && styles.dockOverTabBar]}>
+      <View style={[styles.dock, { paddingBottom }, isOverTabBar && styles.dockOverTabBar]}>
         <ModePanel inputs={inputs} />
         {!isKeyboardVisible && <ScanControls inputs={inputs} onSweep={props.onSweep} />}
         {props.footer}

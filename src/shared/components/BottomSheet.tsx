@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../theme/createStyles';
@@ -28,6 +28,8 @@ export function BottomSheet({ isVisible, title, onClose, children }: BottomSheet
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
+      // A modal does not avoid a keyboard that was open before it.
+      onShow={() => Keyboard.dismiss()}
       onRequestClose={onClose}
     >
       <KeyboardAvoider style={styles.backdrop}>
