@@ -55,7 +55,10 @@ def request_code(
 ) -> None:
     """Emails a code. The account is looked up after the response, which is the same for all."""
     count_attempt(session, UNUSED_CODE_REQUESTS, _build_attempt(request, body.email))
-    background_tasks.add_task(send_code, engine, settings, request.app.state.mailer, body.email)
+    accept_language = request.headers.get("Accept-Language", "")
+    background_tasks.add_task(
+        send_code, engine, settings, request.app.state.mailer, body.email, accept_language
+    )
 
 
 @router.post("/code/verify", responses=describe_errors(401))

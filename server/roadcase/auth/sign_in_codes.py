@@ -3,12 +3,12 @@
 import hmac
 import secrets
 from datetime import timedelta
-from email.message import EmailMessage
 
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import Engine, text
 from sqlmodel import Session
 
+from roadcase.auth.code_email import build_code_message
 from roadcase.auth.mailer import Mailer
 from roadcase.settings import Settings
 
@@ -50,23 +50,14 @@ def _issue_code(engine: Engine, settings: Settings, email: str) -> str | None:
         return code if connection.execute(STORE_CODE, parameters).first() else None
 
 
-def _build_message(email: str, code: str) -> EmailMessage:
-    message = EmailMessage()
-    message["To"] = email
-    message["Subject"] = "Your Roadcase code"
-    message.set_content(
-        f"Your Roadcase code is {code}.\n\n"
-        f"It works once, within {CODE_LIFETIME_MINUTES} minutes. Don't share it with anyone.\n"
-        "If you didn't ask for a code, you can ignore this email.\n"
-    )
-    return message
-
-
-async def send_code(engine: Engine, settings: Settings, mailer: Mailer, email: str) -> None:
+async def send_code(
+    engine: Engine, settings: Settings, mailer: Mailer, email: str, accept_language: str
+) -> None:
     """Email a new code if `email` belongs to an active user."""
     code = await run_in_threadpool(_issue_code, engine, settings, email)
     if code is not None:
-        await mailer.send_message(_build_message(email, code))
+        message = build_code_message(email, code, CODE_LIFETIME_MINUTES, accept_language)
+        await mailer.send_message(message)
 
 
 def redeem_code(session: Session, settings: Settings, email: str, code: str) -> bool:

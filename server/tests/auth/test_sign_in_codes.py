@@ -26,6 +26,23 @@ def test_request_answers_alike_but_mails_only_active_users(auth, company, mailer
     assert [message["To"] for message in mailer.messages[earlier_count:]] == [user.email]
 
 
+@pytest.mark.parametrize(
+    ("accept_language", "expected_text"),
+    [
+        ("es", "Tu código"),
+        ("pt-BR,en;q=0.8", "Seu código"),
+        ("de", "Your Roadcase code"),
+        ("", "Your Roadcase code"),
+    ],
+)
+def test_email_follows_accept_language(auth, mailer, user, accept_language, expected_text):
+    headers = {"Accept-Language": accept_language}
+
+    auth.http.post("/auth/code/request", json={"email": user.email}, headers=headers)
+
+    assert mailer.messages[-1].get_content().startswith(expected_text)
+
+
 def test_code_is_stored_as_digest(auth, session, user):
     auth.obtain_code(user.email)
 
