@@ -1,6 +1,7 @@
 import { CommonActions, NavigationContainerRefContext, type NavigationState } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 
+import { usePreferences } from '../../src/shared/preferences/usePreferences';
 import type { RootRoutes } from '../../src/shared/routes';
 import { useAccounts, useAccountState } from '../../src/sync/AccountProvider';
 import type { PreviewControls } from './previewControls';
@@ -13,14 +14,18 @@ function findOpenEventId(state: NavigationState | undefined): string | null {
   return eventIds.at(-1) ?? null;
 }
 
-/** Publishes the app's account and navigation state to `controls.app`. */
+/** Publishes the app's account, preferences and navigation state to `controls.app`. */
 export function AppProbe({ controls }: { controls: PreviewControls }): null {
   const accounts = useAccounts();
   const accountState = useAccountState();
+  const { updatePreferences } = usePreferences();
   const navigation = useContext(NavigationContainerRefContext);
   const session = accountState.kind === 'signedIn' ? accountState.session : null;
 
-  useEffect(() => controls.app.setState({ accounts, session }), [controls, accounts, session]);
+  useEffect(
+    () => controls.app.setState({ accounts, session, updatePreferences }),
+    [controls, accounts, session, updatePreferences],
+  );
 
   useEffect(() => {
     if (!navigation) return undefined;

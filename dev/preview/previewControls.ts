@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Preferences } from '../../src/shared/preferences/preferenceStorage';
 import type { RootRoutes } from '../../src/shared/routes';
 import type { AccountManager } from '../../src/sync/accountManager';
 import type { Session } from '../../src/sync/session';
@@ -10,6 +11,7 @@ import type { FakeServices } from '../fakes/services';
 export interface AppSnapshot {
   accounts: AccountManager | null;
   session: Session | null;
+  updatePreferences: ((changes: Partial<Preferences>) => Promise<void>) | null;
   /** The event of the topmost screen that has one. */
   openEventId: string | null;
   /** Null until the navigator is mounted. */
@@ -36,6 +38,7 @@ export function createPreviewControls(services: FakeServices): PreviewControls {
     app: createStore<AppSnapshot>(() => ({
       accounts: null,
       session: null,
+      updatePreferences: null,
       openEventId: null,
       navigate: null,
     })),

@@ -1,6 +1,10 @@
+import type { Page } from '@playwright/test';
 import { join } from 'node:path';
 
+import type { Language } from '../../src/shared/i18n/languages';
+import { typography } from '../../src/shared/theme/tokens';
 import { test as base } from './fixtures';
+import { Phone } from './phone';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../screenshots');
 const SMALL_PHONE_MAX_HEIGHT = 700;
@@ -9,7 +13,36 @@ const LARGE_PHONE_INSETS = { top: 47, bottom: 34 };
 /** React Native Web animates in JavaScript, which Playwright cannot fast-forward. */
 const ANIMATION_DURATION_MS = 450;
 
-export const test = base.extend<{ capture: (name: string) => Promise<void> }>({
+export interface ScreenshotOptions {
+  /** Set only for the moment of a capture, so that a test finds controls by their English labels. */
+  captureLanguage: Language | null;
+  /** The phone's text size, where 1 is the default. */
+  textScale: number;
+}
+
+/** A browser has no system text size, so this enlarges each style of the type scale and leaves icons alone. */
+function createTextScaleCss(textScale: number): string {
+  return Object.values(typography)
+    .map(
+      ({ fontFamily, fontSize, lineHeight }) =>
+        `[style*="${fontFamily}"][style*="font-size: ${fontSize}px"] {
+          font-size: ${fontSize * textScale}px !important;
+          line-height: ${lineHeight * textScale}px !important;
+        }`,
+    )
+    .join('\n');
+}
+
+async function setLanguage(page: Page, language: Language | 'system'): Promise<void> {
+  await new Phone(page).control(
+    ({ app }, code) => app.getState().updatePreferences?.({ language: code }),
+    language,
+  );
+}
+
+export const test = base.extend<ScreenshotOptions & { capture: (name: string) => Promise<void> }>({
+  captureLanguage: [null, { option: true }],
+  textScale: [1, { option: true }],
   page: async ({ page, viewport }, provide) => {
     const isSmall = viewport !== null && viewport.height <= SMALL_PHONE_MAX_HEIGHT;
     const devTools = await page.context().newCDPSession(page);
@@ -18,10 +51,13 @@ export const test = base.extend<{ capture: (name: string) => Promise<void> }>({
     });
     await provide(page);
   },
-  capture: ({ page }, provide, { project }) =>
+  capture: ({ page, captureLanguage, textScale }, provide, { project }) =>
     provide(async (name) => {
+      if (textScale !== 1) await page.addStyleTag({ content: createTextScaleCss(textScale) });
+      if (captureLanguage) await setLanguage(page, captureLanguage);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({ path: join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
+      if (captureLanguage) await setLanguage(page, 'system');
     }),
 });
 

@@ -1,4 +1,4 @@
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useMemo, useSyncExternalStore, type PropsWithChildren, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import { usePreferences } from '../preferences/usePreferences';
@@ -9,12 +9,15 @@ import { resolveLanguage } from './languages';
 import { FormatterContext } from './useFormat';
 
 export function I18nProvider({ children }: PropsWithChildren): ReactElement {
-  const { system } = useServices();
-  const { preferences } = usePreferences();
-  const { code } = resolveLanguage(
-    preferences.language === 'system' ? system.getLanguageTags() : [preferences.language],
+  const { system, appState } = useServices();
+  const { language } = usePreferences().preferences;
+  // The user can change both outside the app, and Android does not restart it then.
+  const systemLanguage = useSyncExternalStore(
+    appState.subscribe,
+    () => resolveLanguage(system.getLanguageTags()).code,
   );
-  const uses24HourClock = system.uses24HourClock();
+  const uses24HourClock = useSyncExternalStore(appState.subscribe, () => system.uses24HourClock());
+  const code = language === 'system' ? systemLanguage : language;
   const i18n = useMemo(() => createI18n(code), [code]);
   const formatter = useMemo(() => createFormatter(i18n, uses24HourClock), [i18n, uses24HourClock]);
 

@@ -50,3 +50,18 @@ it.each([
 it('groups the digits of a count in a translation', () => {
   expect(i18n.t('itemCount', { count: 1240 })).toBe('1,240 items');
 });
+
+describe.each([
+  ['es', 'sábado 13 de marzo de 2027', 'Marzo 2027'],
+  ['pt-BR', 'sábado, 13 de março de 2027', 'Março 2027'],
+] as const)('in %s', (language, expectedDate, expectedMonth) => {
+  const { formatFullDate, formatMonth } = createFormatter(createI18n(language), true);
+
+  it('uses the date pattern of the language', () => {
+    expect(formatFullDate(SATURDAY_EVENING)).toBe(expectedDate);
+  });
+
+  it('capitalises the month heading', () => {
+    expect(formatMonth(SATURDAY_EVENING)).toBe(expectedMonth);
+  });
+});

@@ -33,12 +33,19 @@ export interface Formatter {
   formatNumber: (value: number) => string;
 }
 
+/** Spanish and Portuguese write weekdays and months in lower case, except at the start of a heading. */
+function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function createFormatter({ language, t }: i18n, uses24HourClock: boolean): Formatter {
   const locale = resolveLanguage([language]).dateLocale;
   const numberFormat = new Intl.NumberFormat(language);
 
   const createDateFormat = (pattern: string) => (value: DateValue) =>
     format(toDate(value), pattern, { locale });
+  const createHeadingFormat = (pattern: string) => (value: DateValue) =>
+    capitalize(createDateFormat(pattern)(value));
   const formatTime = createDateFormat(uses24HourClock ? 'HH:mm' : 'h:mm a');
   const formatDate = createDateFormat(t('datePatterns.date'));
   const formatFullDate = createDateFormat(t('datePatterns.fullDate'));
@@ -79,8 +86,8 @@ export function createFormatter({ language, t }: i18n, uses24HourClock: boolean)
     formatDate,
     formatFullDate,
     formatDateTime,
-    formatDay: createDateFormat(t('datePatterns.day')),
-    formatMonth: createDateFormat(t('datePatterns.month')),
+    formatDay: createHeadingFormat(t('datePatterns.day')),
+    formatMonth: createHeadingFormat(t('datePatterns.month')),
     formatWeekday,
     formatDateTimeRange,
     formatTimeRange,

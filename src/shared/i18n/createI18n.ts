@@ -4,7 +4,8 @@ import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 
 import type { en } from './en';
-import { LANGUAGES, type Language } from './languages';
+import { resolveLanguage, type Language } from './languages';
+import { addPluralForms } from './translation';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -18,8 +19,8 @@ export function createI18n(language: Language): i18n {
   // With bundled resources and `initAsync: false`, `init` completes before it returns.
   void instance.init({
     lng: language,
-    fallbackLng: LANGUAGES[0].code,
-    resources: Object.fromEntries(LANGUAGES.map(({ code, resources }) => [code, resources])),
+    fallbackLng: false,
+    resources: { [language]: addPluralForms(resolveLanguage([language]).resources) },
     defaultNS: 'common',
     initAsync: false,
     interpolation: { escapeValue: false },

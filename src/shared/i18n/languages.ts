@@ -1,9 +1,17 @@
 import { enUS } from 'date-fns/locale/en-US';
+import { es as esDateLocale } from 'date-fns/locale/es';
+import { ptBR as ptBRDateLocale } from 'date-fns/locale/pt-BR';
 
 import { en } from './en';
+import { es } from './es';
+import { ptBR } from './pt-BR';
 
 /** The first entry is the fallback. Each `name` is written in its own language. */
-export const LANGUAGES = [{ code: 'en', name: 'English', dateLocale: enUS, resources: en }] as const;
+export const LANGUAGES = [
+  { code: 'en', name: 'English', dateLocale: enUS, resources: en },
+  { code: 'es', name: 'Español', dateLocale: esDateLocale, resources: es },
+  { code: 'pt-BR', name: 'Português (Brasil)', dateLocale: ptBRDateLocale, resources: ptBR },
+] as const;
 
 export type LanguageDefinition = (typeof LANGUAGES)[number];
 export type Language = LanguageDefinition['code'];

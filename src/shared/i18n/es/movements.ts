@@ -1,0 +1,62 @@
+import type { Translation } from '../translation';
+
+export const movements: Translation['movements'] = {
+  status: { open: 'Abierta', closed: 'Cerrada' },
+  overdue: 'Vencida',
+  dueOn: 'Vuelve: {{date}}',
+  closedOn: 'Cerrada: {{date}}',
+  progress: '{{returnedCount, number}}/{{totalCount, number}} devueltos',
+  list: {
+    title: 'Salidas',
+    empty: {
+      open: {
+        title: 'No hay salidas abiertas',
+        message: '¿Sale material sin un evento? Regístralo aquí para que vuelva.',
+      },
+      closed: {
+        title: 'No hay salidas cerradas',
+        message: 'Una salida se cierra cuando vuelven todos sus artículos.',
+      },
+    },
+    draftTitle: 'Continúa tu borrador.',
+  },
+  form: {
+    title: 'Nueva salida',
+    destination: 'Destino',
+    reason: 'Motivo',
+    reasonHint: 'Basta con un destino o un motivo.',
+    expectedReturn: 'Devolución prevista',
+    items: 'Artículos',
+    scanItems: 'Leer artículos',
+    addByName: 'Por nombre',
+    remove: 'Quitar {{item}}',
+    emptyTitle: 'Aún no hay artículos.',
+    emptyMessage: 'Lee cada artículo o case que sale.',
+    save: 'Guardar',
+    saved: 'Salida guardada',
+    notSaved: 'Sin guardar',
+    discard: 'Descartar borrador',
+    discardTitle: '¿Descartar este borrador?',
+    discardMessage: 'Se borrarán sus datos y su lista de artículos.',
+  },
+  errors: {
+    destinationRequired: 'Escribe un destino o un motivo.',
+    itemsRequired: 'Lee al menos un artículo.',
+    tooLong: 'Usa como máximo {{maxLength, number}} caracteres.',
+    tooMany: 'Una salida admite hasta {{maxCount, number}} artículos.',
+    pastDate: 'Elige hoy o un día posterior.',
+    blockedItems_one: '{{item}} no puede salir. Quítalo de la lista.',
+    blockedItems_other: '{{count, number}} artículos no pueden salir. Quítalos de la lista.',
+  },
+  detail: {
+    title: 'Salida',
+    reason: 'Motivo',
+    sentAt: 'Salió: {{time}}',
+    stillOut: 'Sin devolver',
+    returned: 'Devueltos',
+    return: 'Devolver',
+    returnByHand: 'Marcar devuelto',
+    allBackTitle: 'Todo está de vuelta.',
+    allBackMessage: 'Esta salida está cerrada.',
+  },
+};
