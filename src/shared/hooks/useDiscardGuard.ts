@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useDialog } from './useDialog';
 
 /**
- * Asks for confirmation before the screen is removed while `hasChanges` is true.
+ * Asks for confirmation before the screen is removed while `hasChanges` is true, and then calls `onDiscard`.
  * Returns a function that disables the guard; call it before navigating away after a save.
  */
-export function useDiscardGuard(hasChanges: boolean): () => void {
+export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirm } = useDialog();
@@ -26,7 +26,9 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
       cancelLabel: t('discardGuard.keepEditing'),
       tone: 'danger',
     }).then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
+      if (!isConfirmed) return;
+      navigation.dispatch(data.action);
+      onDiscard?.();
     });
   });
 

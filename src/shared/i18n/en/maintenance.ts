@@ -1,1 +1,47 @@
-export const maintenance = {} as const;
+export const maintenance = {
+  title: 'Maintenance',
+  recordReturn: 'Record return',
+  noIncident: 'Maintenance order',
+  result: { repaired: 'Repaired', written_off: 'Written off' },
+  list: {
+    open: 'In maintenance',
+    hint: 'Tap an item to record its return.',
+    today: 'Today',
+    age_one: '{{count, number}} day',
+    age_other: '{{count, number}} days',
+    orderCount_one: '{{count, number}} order',
+    orderCount_other: '{{count, number}} orders',
+    emptyTitle: 'Nothing in maintenance',
+    emptyMessage: 'To send an item here, report an incident and turn on “Send to maintenance”.',
+    reportIncident: 'Report incident',
+  },
+  check: {
+    title: 'Check the item',
+    hint: 'Scan its label, so the right one goes back.',
+    scan: 'Scan item',
+    noLabel: 'Label can’t be read',
+    noLabelTitle: 'Is this the right item?',
+    noLabelMessage: 'Make sure you have {{item}} in front of you, and not one like it.',
+    noLabelConfirm: 'Yes, it’s this one',
+    scanned: 'Label scanned.',
+    manual: 'Confirmed without a scan.',
+    otherItem: 'Wrong item. This order is for {{item}}.',
+    unknownCode: 'Not registered. This order is for {{item}}.',
+    required: 'Scan the item first.',
+  },
+  outcome: {
+    title: 'Result',
+    repaired: 'It can go out again.',
+    written_off: 'It’s out of service for good.',
+    required: 'Choose a result.',
+  },
+  writeOff: {
+    title: 'Write off this item?',
+    message: '{{item}} can never be picked or dispatched again. This can’t be undone.',
+    confirm: 'Write off',
+  },
+  closed: {
+    title: 'Not in maintenance',
+    message: 'This item’s return has already been recorded.',
+  },
+} as const;
