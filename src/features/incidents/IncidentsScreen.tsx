@@ -1,4 +1,4 @@
-import { isSameWeek } from 'date-fns/isSameWeek';
+import { isSameWeek } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
