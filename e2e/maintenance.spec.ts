@@ -26,7 +26,10 @@ async function recordResult(phone: Phone, result: string): Promise<void> {
   await phone.getButton('Record return').click();
 }
 
-test('acceptance 8: an item sent to maintenance cannot be picked until it is repaired', async ({ phone, company }) => {
+test('acceptance 8: an item sent to maintenance cannot be picked until it is repaired', async ({
+  phone,
+  company,
+}) => {
   const eventId = company.getEventId('jazz');
   await phone.navigate('NewIncident', {});
   await phone.getButton('Scan').click();

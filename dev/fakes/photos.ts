@@ -6,10 +6,14 @@ import { createFlag, type Flag } from './flag';
 import { createMemoryStore } from './keyValueStore';
 import samplePhoto from './samplePhoto.json';
 
+const PENDING_PICK_KEY = 'pendingPick';
+
 export interface FakePhotos extends PhotoService {
   isPermitted: Flag;
   /** Sets how many photos each later pick returns (at first 1); 0 cancels the picker. */
   setPickCount(count: number): void;
+  /** The next pick never returns, and leaves one photo for `recoverPhotos`. Resolves when that pick has started. */
+  interruptNextPick(): Promise<void>;
 }
 
 /** Keeps each photo in `store` as base64 JPEG data. */
@@ -19,20 +23,39 @@ export function createFakePhotos(
 ): FakePhotos {
   const isPermitted = createFlag(true);
   let pickCount = 1;
+  let onInterruptedPick: (() => void) | null = null;
 
   const readBase64 = async (photoId: string): Promise<string | null> =>
     (await store.getMany([photoId]))[photoId] ?? null;
+
+  async function createPhotos(count: number): Promise<string[]> {
+    const photoIds = Array.from({ length: count }, () => createId());
+    await store.setMany(Object.fromEntries(photoIds.map((id) => [id, samplePhoto.base64])));
+    return photoIds;
+  }
 
   return {
     isPermitted,
     setPickCount(count) {
       pickCount = count;
     },
+    interruptNextPick: () =>
+      new Promise((resolve) => {
+        onInterruptedPick = resolve;
+      }),
     async pickPhotos(_source, maxCount) {
       if (!isPermitted.get()) return { kind: 'denied' };
-      const photoIds = Array.from({ length: Math.min(pickCount, maxCount) }, () => createId());
-      await store.setMany(Object.fromEntries(photoIds.map((id) => [id, samplePhoto.base64])));
-      return { kind: 'picked', photoIds };
+      if (onInterruptedPick) {
+        await store.setMany({ [PENDING_PICK_KEY]: 'true' });
+        onInterruptedPick();
+        return new Promise(() => undefined);
+      }
+      return { kind: 'picked', photoIds: await createPhotos(Math.min(pickCount, maxCount)) };
+    },
+    async recoverPhotos(maxCount) {
+      const entries = await store.getMany([PENDING_PICK_KEY]);
+      await store.removeMany([PENDING_PICK_KEY]);
+      return entries[PENDING_PICK_KEY] ? createPhotos(Math.min(1, maxCount)) : [];
     },
     async getUri(photoId) {
       const base64 = await readBase64(photoId);

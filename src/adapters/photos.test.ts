@@ -8,6 +8,7 @@ const mockResize = jest.fn();
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
   getCameraPermissionsAsync: async () => ({ granted: false }),
   requestCameraPermissionsAsync: async () => ({ granted: false }),
 }));
@@ -82,6 +83,18 @@ it('returns no photo when the user cancels', async () => {
 
 it('reports a denied camera', async () => {
   expect(await photos.pickPhotos('camera', 5)).toEqual({ kind: 'denied' });
+});
+
+it('recovers the photo of a pick that outlived the app', async () => {
+  const assets = [{ uri: 'cache/taken.jpg', width: 800, height: 600 }];
+  jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue({ canceled: false, assets });
+  const [photoId = ''] = await photos.recoverPhotos(5);
+  expect(await photos.getUri(photoId)).toBe(`document/photos/${photoId}.jpg`);
+});
+
+it('recovers no photo without a pending pick', async () => {
+  jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue(null);
+  expect(await photos.recoverPhotos(5)).toEqual([]);
 });
 
 it('finds a downloaded photo in the cache', async () => {

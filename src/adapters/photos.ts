@@ -38,6 +38,16 @@ async function importPhoto({ uri, width, height }: ImagePicker.ImagePickerAsset)
   return photoId;
 }
 
+async function importPhotos(
+  assets: ImagePicker.ImagePickerAsset[] | null,
+  maxCount: number,
+): Promise<string[]> {
+  // Some Android pickers ignore selectionLimit. One photo at a time bounds the memory of decoded images.
+  const photoIds: string[] = [];
+  for (const asset of assets?.slice(0, maxCount) ?? []) photoIds.push(await importPhoto(asset));
+  return photoIds;
+}
+
 async function pickPhotos(source: 'camera' | 'library', maxCount: number): Promise<PhotoPickResult> {
   // A selectionLimit of 0 means no limit.
   if (maxCount < 1) return { kind: 'picked', photoIds: [] };
@@ -59,10 +69,15 @@ async function pickPhotos(source: 'camera' | 'library', maxCount: number): Promi
         selectionLimit: maxCount,
       }));
 
-  // Some Android pickers ignore selectionLimit. One photo at a time bounds the memory of decoded images.
-  const photoIds: string[] = [];
-  for (const asset of assets?.slice(0, maxCount) ?? []) photoIds.push(await importPhoto(asset));
-  return { kind: 'picked', photoIds };
+  return { kind: 'picked', photoIds: await importPhotos(assets, maxCount) };
+}
+
+async function recoverPhotos(maxCount: number): Promise<string[]> {
+  const result = await ImagePicker.getPendingResultAsync();
+  if (result === null) return [];
+  if ('code' in result)
+    throw new Error(`The pending pick failed with code=${result.code}: ${result.message}`);
+  return importPhotos(result.assets, maxCount);
 }
 
 /** Turns an exception of the synchronous file API into a rejection. */
@@ -76,6 +91,7 @@ function getUri(photoId: string): Promise<string | null> {
 
 export const photos: PhotoService = {
   pickPhotos,
+  recoverPhotos,
   getUri,
   async getFormPart(photoId) {
     const uri = await getUri(photoId);

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { FirstSyncScreen } from '../features/auth/FirstSyncScreen';
 import { RecoveryScreen } from '../features/auth/RecoveryScreen';
 import { SignInScreen } from '../features/auth/SignInScreen';
+import { InterruptedReport } from '../features/incidents/InterruptedReport';
 import { NoticeBanner } from '../features/notices/NoticeBanner';
 import { useAccounts, useAccountState } from '../sync/AccountProvider';
 import { useSyncStatus } from '../sync/hooks';
@@ -32,6 +33,7 @@ function SignedInNavigator(): ReactElement {
         {settingsScreens}
       </Stack.Navigator>
       <NoticeBanner />
+      <InterruptedReport />
     </>
   );
 }

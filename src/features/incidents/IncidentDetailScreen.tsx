@@ -50,7 +50,11 @@ export function IncidentDetailScreen({ route, navigation }: RootScreenProps<'Inc
         <Text selectable>{incident.description}</Text>
         {photos.length > 0 && <PhotoGrid photos={photos} />}
         {waitingCount > 0 && (
-          <Banner tone="warning" icon="cloud-upload-outline" title={t('photos.waiting', { count: waitingCount })} />
+          <Banner
+            tone="warning"
+            icon="cloud-upload-outline"
+            title={t('photos.waiting', { count: waitingCount })}
+          />
         )}
       </Card>
       <IncidentLinks incident={incident} />

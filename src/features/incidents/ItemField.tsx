@@ -57,7 +57,13 @@ export function ItemField({ editor, error }: { editor: DraftEditor; error?: stri
               {t('form.item')}
             </Text>
             <View style={styles.buttons}>
-              <Button isFlexible variant="secondary" icon="line-scan" label={t('form.scan')} onPress={openScanner} />
+              <Button
+                isFlexible
+                variant="secondary"
+                icon="line-scan"
+                label={t('form.scan')}
+                onPress={openScanner}
+              />
               <Button
                 isFlexible
                 variant="secondary"
@@ -87,8 +93,18 @@ export function ItemField({ editor, error }: { editor: DraftEditor; error?: stri
           />
         )}
       </RowGroup>
-      <ScanSheet isVisible={sheet === 'scanner'} title={t('form.chooseItem')} onRead={handleRead} onClose={closeSheet} />
-      <ItemPickerSheet isVisible={sheet === 'search'} title={t('form.chooseItem')} onPick={pickItem} onClose={closeSheet} />
+      <ScanSheet
+        isVisible={sheet === 'scanner'}
+        title={t('form.chooseItem')}
+        onRead={handleRead}
+        onClose={closeSheet}
+      />
+      <ItemPickerSheet
+        isVisible={sheet === 'search'}
+        title={t('form.chooseItem')}
+        onPick={pickItem}
+        onClose={closeSheet}
+      />
     </>
   );
 }

@@ -35,7 +35,10 @@ export function NewIncidentScreen({ route, navigation }: RootScreenProps<'NewInc
   const event = useRecords((view) => draft.eventId && view.getEvent(draft.eventId), [draft.eventId]);
   const [isRestored] = useState(hasChanges(draft));
   const descriptionRef = useRef<TextInput>(null);
-  const allowLeave = useDiscardGuard(hasChanges(draft), () => void editor.discardDraft().catch(showSaveError));
+  const allowLeave = useDiscardGuard(
+    hasChanges(draft),
+    () => void editor.discardDraft().catch(showSaveError),
+  );
 
   function changeCategory(category: IncidentCategory): void {
     void updateDraft({ category, sendToMaintenance: draft.sendToMaintenance && category !== 'loss' });

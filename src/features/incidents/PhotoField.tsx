@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,6 +23,11 @@ export function PhotoField({ editor }: { editor: DraftEditor }): ReactElement {
   const [hasFailed, setHasFailed] = useState(false);
   const freeCount = MAX_PHOTO_COUNT - draft.photoIds.length;
   const showFailure = (): void => setHasFailed(true);
+
+  const finishInterruptedPick = useEffectEvent(() => {
+    if (draft.isPickerOpen) addPhotos(() => photos.recoverPhotos(freeCount)).catch(showFailure);
+  });
+  useEffect(() => finishInterruptedPick(), []);
 
   function pickPhotos(source: PhotoSource): Promise<void> {
     setHasFailed(false);
@@ -49,8 +54,18 @@ export function PhotoField({ editor }: { editor: DraftEditor }): ReactElement {
       )}
       {freeCount > 0 ? (
         <View style={styles.row}>
-          <Button {...buttonProps} icon="camera-outline" label={t('photos.take')} onPress={() => pickPhotos('camera')} />
-          <Button {...buttonProps} icon="image-outline" label={t('photos.choose')} onPress={() => pickPhotos('library')} />
+          <Button
+            {...buttonProps}
+            icon="camera-outline"
+            label={t('photos.take')}
+            onPress={() => pickPhotos('camera')}
+          />
+          <Button
+            {...buttonProps}
+            icon="image-outline"
+            label={t('photos.choose')}
+            onPress={() => pickPhotos('library')}
+          />
         </View>
       ) : (
         <Text variant="secondary">{t('photos.limitReached')}</Text>

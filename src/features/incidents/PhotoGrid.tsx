@@ -18,7 +18,12 @@ export function PhotoGrid({ photos, onRemove }: PhotoGridProps): ReactElement {
     <View style={styles.grid}>
       {photos.map((photo, index) => (
         <View key={photo.id} style={[styles.cell, onRemove && styles.smallCell]}>
-          <PhotoTile photo={photo} position={index + 1} onOpen={() => setOpenIndex(index)} onRemove={onRemove} />
+          <PhotoTile
+            photo={photo}
+            position={index + 1}
+            onOpen={() => setOpenIndex(index)}
+            onRemove={onRemove}
+          />
         </View>
       ))}
       {openIndex !== null && (

@@ -9,7 +9,11 @@ import { spacing } from '../../shared/theme/tokens';
 import { useTheme } from '../../shared/theme/useTheme';
 import type { PlaceholderKind } from './usePhoto';
 
-const ICONS = { notUploaded: 'cloud-clock-outline', offline: 'cloud-off-outline', failed: 'reload-alert' } as const;
+const ICONS = {
+  notUploaded: 'cloud-clock-outline',
+  offline: 'cloud-off-outline',
+  failed: 'reload-alert',
+} as const;
 
 interface PhotoPlaceholderProps {
   kind: PlaceholderKind;
@@ -23,7 +27,11 @@ export function PhotoPlaceholder({ kind, retry, color }: PhotoPlaceholderProps):
   const { colors } = useTheme();
   return (
     <Touchable onPress={retry} style={styles.placeholder}>
-      {kind === 'loading' ? <ActivityIndicator color={colors[color]} /> : <Icon name={ICONS[kind]} color={color} />}
+      {kind === 'loading' ? (
+        <ActivityIndicator color={colors[color]} />
+      ) : (
+        <Icon name={ICONS[kind]} color={color} />
+      )}
       <Text variant="caption" color={color} isCentered>
         {t(`photos.state.${kind}`)}
       </Text>
@@ -32,5 +40,11 @@ export function PhotoPlaceholder({ kind, retry, color }: PhotoPlaceholderProps):
 }
 
 const styles = StyleSheet.create({
-  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs, padding: spacing.sm },
+  placeholder: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.sm,
+  },
 });

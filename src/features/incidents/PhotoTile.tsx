@@ -25,14 +25,27 @@ export function PhotoTile({ photo, position, onOpen, onRemove }: PhotoTileProps)
   return (
     <View style={styles.tile}>
       {state.kind === 'ready' ? (
-        <Touchable aria-label={t('photos.photo', { position })} onPress={onOpen} style={StyleSheet.absoluteFill}>
-          <Image source={{ uri: state.uri }} resizeMethod="resize" onError={state.onDecodeError} style={styles.image} />
+        <Touchable
+          aria-label={t('photos.photo', { position })}
+          onPress={onOpen}
+          style={StyleSheet.absoluteFill}
+        >
+          <Image
+            source={{ uri: state.uri }}
+            resizeMethod="resize"
+            onError={state.onDecodeError}
+            style={styles.image}
+          />
         </Touchable>
       ) : (
         <PhotoPlaceholder {...state} color="textSecondary" />
       )}
       {onRemove && (
-        <Touchable aria-label={t('photos.remove', { position })} onPress={() => onRemove(photo.id)} style={styles.corner}>
+        <Touchable
+          aria-label={t('photos.remove', { position })}
+          onPress={() => onRemove(photo.id)}
+          style={styles.corner}
+        >
           <View style={styles.badge}>
             <Icon name="close" size={16} color="onBrand" />
           </View>

@@ -32,12 +32,24 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
   return (
     <Modal animationType="fade" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       {/* On Android, a modal is outside the app's gesture root. */}
-      <GestureHandlerRootView style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <GestureHandlerRootView
+        style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      >
         <View style={styles.bar}>
-          <IconButton icon="close" variant="onBrand" accessibilityLabel={t('common:actions.close')} onPress={onClose} />
+          <IconButton
+            icon="close"
+            variant="onBrand"
+            accessibilityLabel={t('common:actions.close')}
+            onPress={onClose}
+          />
         </View>
         {photo && (
-          <ZoomablePhoto key={photo.id} photo={photo} label={t('photos.photo', { position })} onSwipe={moveIndex} />
+          <ZoomablePhoto
+            key={photo.id}
+            photo={photo}
+            label={t('photos.photo', { position })}
+            onSwipe={moveIndex}
+          />
         )}
         <View style={styles.bar}>
           <IconButton

@@ -24,7 +24,11 @@ export function UnfinishedReports(): ReactElement {
           tone="info"
           icon="history"
           title={t('list.unfinished')}
-          message={description.length > MAX_EXCERPT_LENGTH ? `${description.slice(0, MAX_EXCERPT_LENGTH)}…` : description}
+          message={
+            description.length > MAX_EXCERPT_LENGTH
+              ? `${description.slice(0, MAX_EXCERPT_LENGTH)}…`
+              : description
+          }
           onPress={() => navigation.navigate('NewIncident', origin)}
         />
       ))}

@@ -22,7 +22,12 @@ export function usePhoto({ id, isUploaded }: Photo): PhotoState {
   const { photos } = useServices();
   const isOnline = useSyncStatus((status) => status.isOnline);
   const [hasDecodeError, setHasDecodeError] = useState(false);
-  const { data: uri, error, isFetching, refetch } = useQuery({
+  const {
+    data: uri,
+    error,
+    isFetching,
+    refetch,
+  } = useQuery({
     queryKey: ['photo', id, isUploaded, isOnline],
     queryFn: () => (isUploaded ? session.getPhotoUri(id) : photos.getUri(id)),
     placeholderData: keepPreviousData,

@@ -64,7 +64,12 @@ export function ItemCheckCard({ item, check, onCheck, error }: ItemCheckCardProp
           <Button variant="text" label={t('check.noLabel')} onPress={confirmWithoutScan} />
         </>
       )}
-      <ScanSheet isVisible={isScanning} title={itemText} onRead={handleRead} onClose={() => setIsScanning(false)} />
+      <ScanSheet
+        isVisible={isScanning}
+        title={itemText}
+        onRead={handleRead}
+        onClose={() => setIsScanning(false)}
+      />
     </Card>
   );
 }

@@ -19,7 +19,10 @@ import { ItemCheckCard, type ItemCheck } from './ItemCheckCard';
 import { OrderRow } from './OrderRow';
 import { useRecordReturn } from './useRecordReturn';
 
-export function MaintenanceReturnScreen({ route, navigation }: RootScreenProps<'MaintenanceReturn'>): ReactElement {
+export function MaintenanceReturnScreen({
+  route,
+  navigation,
+}: RootScreenProps<'MaintenanceReturn'>): ReactElement {
   const { t } = useTranslation(['maintenance', 'common']);
   const { entry, recordReturn } = useRecordReturn(route.params.itemId);
   const [check, setCheck] = useState<ItemCheck | null>(null);
@@ -61,7 +64,12 @@ export function MaintenanceReturnScreen({ route, navigation }: RootScreenProps<'
       banner={<SyncBanner />}
       footer={<Button isFlexible label={t('recordReturn')} onPress={() => submitForm(entry)} />}
     >
-      <ItemCheckCard item={item} check={check} onCheck={setCheck} error={isSubmitted ? t('check.required') : undefined} />
+      <ItemCheckCard
+        item={item}
+        check={check}
+        onCheck={setCheck}
+        error={isSubmitted ? t('check.required') : undefined}
+      />
       <Card>
         <Text variant="section" role="heading">
           {t('outcome.title')}

@@ -42,7 +42,11 @@ export function MaintenanceScreen({ navigation }: RootScreenProps<'Maintenance'>
             icon="wrench-check-outline"
             title={t('list.emptyTitle')}
             message={t('list.emptyMessage')}
-            action={{ label: t('list.reportIncident'), icon: 'plus', onPress: () => navigation.navigate('NewIncident', {}) }}
+            action={{
+              label: t('list.reportIncident'),
+              icon: 'plus',
+              onPress: () => navigation.navigate('NewIncident', {}),
+            }}
           />
         }
         onRefresh={() => session.syncNow()}
