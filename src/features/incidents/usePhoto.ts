@@ -31,6 +31,8 @@ export function usePhoto({ id, isUploaded }: Photo): PhotoState {
     queryKey: ['photo', id, isUploaded, isOnline],
     queryFn: () => (isUploaded ? session.getPhotoUri(id) : photos.getUri(id)),
     placeholderData: keepPreviousData,
+    // The file is the cache, and the system can delete it.
+    gcTime: 0,
   });
 
   async function retry(): Promise<void> {

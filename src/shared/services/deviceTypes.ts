@@ -66,6 +66,8 @@ export type PhotoFormPart = Blob | { uri: string; name: string; type: string };
 export interface PhotoService {
   /** `photoIds` is empty when the user cancels. */
   pickPhotos(source: 'camera' | 'library', maxCount: number): Promise<PhotoPickResult>;
+  /** Returns the photos of a pick during which Android killed the app, once. Empty when there is none. */
+  recoverPhotos(maxCount: number): Promise<string[]>;
   /** Resolves to null when this phone has no file for `photoId`. */
   getUri(photoId: string): Promise<string | null>;
   /** Resolves to null when this phone has no file for `photoId`. */
