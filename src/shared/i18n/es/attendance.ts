@@ -7,7 +7,7 @@ export const attendance: Translation['attendance'] = {
   checkedIn: 'Llegó · {{time}}',
   markedByYou: 'Lo marcaste tú · {{time}}',
   markedBy: 'Lo marcó {{name}} · {{time}}',
-  markRestPresent: 'Marcar al resto presente',
+  markRestPresent: 'El resto, presentes',
   notPermittedTitle: 'Para el responsable del evento',
   notPermittedMessage: 'Solo un responsable asignado a este evento puede pasar lista.',
 };

@@ -35,7 +35,7 @@ export const common: Translation['common'] = {
   role: { warehouse: 'Almacén', crew: 'Personal de campo', lead: 'Responsable' },
   attendanceStatus: { present: 'Presente', late: 'Tarde', absent: 'Ausente' },
   incidentCategory: { damage: 'Daño', loss: 'Pérdida', safety: 'Seguridad', other: 'Otra' },
-  codeType: { qr: 'Código QR', nfc: 'Tag NFC', rfid: 'Tag RFID' },
+  codeType: { qr: 'QR', nfc: 'Tag NFC', rfid: 'Tag RFID' },
   you: 'Tú',
   unknownPerson: 'Un compañero',
   itemCount_one: '{{count, number}} artículo',

@@ -67,7 +67,7 @@ export const items: Translation['items'] = {
     },
     dispatchedAndReturned: 'Salió y volvió: {{job}}',
     unknownJob: 'un trabajo eliminado',
-    method: { qr: 'Código QR', nfc: 'NFC', rfid: 'RFID', rfid_sweep: 'Barrido RFID', manual: 'A mano' },
+    method: { qr: 'QR', nfc: 'NFC', rfid: 'RFID', rfid_sweep: 'Barrido RFID', manual: 'A mano' },
     incident: 'Incidencia: {{category}}',
     orderOpened: 'Enviado al taller',
     orderClosed: { repaired: 'Reparado', written_off: 'De baja' },
@@ -80,7 +80,7 @@ export const items: Translation['items'] = {
     type: 'Tipo de código',
   },
   register: {
-    title: 'Registrar artículo',
+    title: 'Nuevo artículo',
     name: 'Nombre',
     category: 'Categoría',
     isCase: 'Es un case',

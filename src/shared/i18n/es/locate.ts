@@ -1,7 +1,7 @@
 import type { Translation } from '../translation';
 
 export const locate: Translation['locate'] = {
-  title: 'Localizar artículo',
+  title: 'Localizar',
   mute: 'Silenciar pitidos',
   unmute: 'Activar pitidos',
   outOnJob: 'Fuera en {{job}}',

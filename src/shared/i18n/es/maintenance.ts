@@ -1,3 +1,46 @@
 import type { Translation } from '../translation';
 
-export const maintenance: Translation['maintenance'] = {};
+export const maintenance: Translation['maintenance'] = {
+  title: 'Taller',
+  recordReturn: 'Registrar regreso',
+  noIncident: 'Orden de taller',
+  result: { repaired: 'Reparado', written_off: 'De baja' },
+  list: {
+    open: 'En taller',
+    hint: 'Toca un artículo para registrar su regreso.',
+    today: 'Hoy',
+    age_one: '{{count, number}} día',
+    age_other: '{{count, number}} días',
+    orderCount_one: '{{count, number}} orden',
+    orderCount_other: '{{count, number}} órdenes',
+    emptyTitle: 'Nada en el taller',
+    emptyMessage: 'Para enviar aquí un artículo, reporta una incidencia y activa “Enviar al taller”.',
+    reportIncident: 'Reportar incidencia',
+  },
+  check: {
+    title: 'Comprueba el artículo',
+    hint: 'Lee su etiqueta para que vuelva el correcto.',
+    scan: 'Leer artículo',
+    noLabel: 'La etiqueta no se lee',
+    noLabelTitle: '¿Es el artículo correcto?',
+    noLabelMessage: 'Asegúrate de tener delante {{item}} y no uno parecido.',
+    noLabelConfirm: 'Sí, es este',
+    scanned: 'Etiqueta leída.',
+    manual: 'Confirmado sin lectura.',
+    otherItem: 'Artículo equivocado. Esta orden es de {{item}}.',
+    unknownCode: 'Sin registrar. Esta orden es de {{item}}.',
+    required: 'Primero lee el artículo.',
+  },
+  outcome: {
+    title: 'Resultado',
+    repaired: 'Puede volver a salir.',
+    written_off: 'Queda fuera de servicio para siempre.',
+    required: 'Elige un resultado.',
+  },
+  writeOff: {
+    title: '¿Dar de baja este artículo?',
+    message: '{{item}} no podrá prepararse ni salir nunca más. No se puede deshacer.',
+    confirm: 'Dar de baja',
+  },
+  closed: { title: 'No está en el taller', message: 'El regreso de este artículo ya se registró.' },
+};

@@ -1,7 +1,7 @@
 import type { Translation } from '../translation';
 
 export const materialCheck: Translation['materialCheck'] = {
-  title: 'Control de material',
+  title: 'Material',
   progressWord: { pick: 'preparados', load: 'cargados', return: 'devueltos' },
   progress: {
     pick: '{{doneCount}}/{{totalCount}} preparados',
@@ -37,7 +37,7 @@ export const materialCheck: Translation['materialCheck'] = {
     itemDetail: 'Ver artículo',
   },
   missing: {
-    title: 'Artículos que faltan',
+    title: 'Faltantes',
     stillOut: 'Sin devolver',
     notExpected: 'Perdidos o de baja',
     share: 'Compartir la lista',

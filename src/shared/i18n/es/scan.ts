@@ -4,7 +4,7 @@ export const scan: Translation['scan'] = {
   purpose: 'Qué hace cada lectura',
   lookUp: {
     mode: 'Consultar',
-    title: 'Consultar un artículo',
+    title: 'Consultar',
     hint: 'Lee una etiqueta',
     emptyTitle: 'Lee una etiqueta',
     emptyMessage: 'Mira qué es, dónde ha estado y si puede salir.',

@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const sweep: Translation['sweep'] = {
   title: 'Barrido RFID',
-  previewTitle: 'Resultado del barrido',
+  previewTitle: 'Resultado',
   tagsRead_one: 'tag leído',
   tagsRead_other: 'tags leídos',
   prompt: {

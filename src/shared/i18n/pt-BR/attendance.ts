@@ -7,7 +7,7 @@ export const attendance: Translation['attendance'] = {
   checkedIn: 'Check-in · {{time}}',
   markedByYou: 'Marcado por você · {{time}}',
   markedBy: 'Marcado por {{name}} · {{time}}',
-  markRestPresent: 'Dar presença aos demais',
+  markRestPresent: 'Demais presentes',
   notPermittedTitle: 'Para o líder do evento',
   notPermittedMessage: 'Só um líder escalado neste evento pode marcar presença.',
 };

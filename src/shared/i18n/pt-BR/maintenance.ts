@@ -1,3 +1,46 @@
 import type { Translation } from '../translation';
 
-export const maintenance: Translation['maintenance'] = {};
+export const maintenance: Translation['maintenance'] = {
+  title: 'Manutenção',
+  recordReturn: 'Registrar retorno',
+  noIncident: 'Ordem de manutenção',
+  result: { repaired: 'Consertado', written_off: 'Baixado' },
+  list: {
+    open: 'Em manutenção',
+    hint: 'Toque em um item para registrar o retorno.',
+    today: 'Hoje',
+    age_one: '{{count, number}} dia',
+    age_other: '{{count, number}} dias',
+    orderCount_one: '{{count, number}} ordem',
+    orderCount_other: '{{count, number}} ordens',
+    emptyTitle: 'Nada em manutenção',
+    emptyMessage: 'Para mandar um item para cá, relate uma ocorrência e ative “Enviar para manutenção”.',
+    reportIncident: 'Relatar ocorrência',
+  },
+  check: {
+    title: 'Confira o item',
+    hint: 'Leia a etiqueta para que volte o item certo.',
+    scan: 'Ler item',
+    noLabel: 'Etiqueta ilegível',
+    noLabelTitle: 'Este é o item certo?',
+    noLabelMessage: 'Confirme que você está com {{item}}, e não com um parecido.',
+    noLabelConfirm: 'Sim, é este',
+    scanned: 'Etiqueta lida.',
+    manual: 'Confirmado sem leitura.',
+    otherItem: 'Item errado. Esta ordem é de {{item}}.',
+    unknownCode: 'Não cadastrado. Esta ordem é de {{item}}.',
+    required: 'Leia o item primeiro.',
+  },
+  outcome: {
+    title: 'Resultado',
+    repaired: 'Pode sair de novo.',
+    written_off: 'Fica fora de uso em definitivo.',
+    required: 'Escolha um resultado.',
+  },
+  writeOff: {
+    title: 'Dar baixa neste item?',
+    message: '{{item}} nunca mais poderá ser separado nem sair. Não é possível desfazer.',
+    confirm: 'Dar baixa',
+  },
+  closed: { title: 'Não está em manutenção', message: 'O retorno deste item já foi registrado.' },
+};

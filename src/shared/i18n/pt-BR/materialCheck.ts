@@ -1,7 +1,7 @@
 import type { Translation } from '../translation';
 
 export const materialCheck: Translation['materialCheck'] = {
-  title: 'Conferência de material',
+  title: 'Conferência',
   progressWord: { pick: 'separados', load: 'carregados', return: 'devolvidos' },
   progress: {
     pick: '{{doneCount}}/{{totalCount}} separados',

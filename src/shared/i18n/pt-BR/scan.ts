@@ -4,7 +4,7 @@ export const scan: Translation['scan'] = {
   purpose: 'O que cada leitura faz',
   lookUp: {
     mode: 'Consultar',
-    title: 'Consultar um item',
+    title: 'Consultar',
     hint: 'Leia uma etiqueta',
     emptyTitle: 'Leia uma etiqueta',
     emptyMessage: 'Veja o que é, por onde passou e se pode sair.',

@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const sweep: Translation['sweep'] = {
   title: 'Varredura RFID',
-  previewTitle: 'Prévia da varredura',
+  previewTitle: 'Prévia',
   tagsRead_one: 'tag lida',
   tagsRead_other: 'tags lidas',
   prompt: {
