@@ -1,5 +1,14 @@
 import { expectServerValues, saveRegistration } from './support/equipment';
 import { expect, test } from './support/fixtures';
+import type { Phone } from './support/phone';
+
+/** Scrolls the list under the pointer. */
+async function scrollUntilVisible(phone: Phone, text: string): Promise<void> {
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 20_000);
+    await expect(phone.getText(text)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+}
 
 test.describe('with an empty catalogue', () => {
   test('acceptance 10: an unknown QR code shows "Not registered", and registering creates the item', async ({
@@ -79,6 +88,17 @@ test.describe('with an empty catalogue', () => {
   });
 });
 
+test.describe('with more items than one page of the list', () => {
+  const items = Array.from({ length: 450 }, (_, index) => ({ key: `Cable ${1000 + index}` }));
+  test.use({ companySpec: { items } });
+
+  test('scrolls to the last item', async ({ phone }) => {
+    await phone.openTab('Equipment');
+    await phone.getText('Cable 1000').hover();
+    await scrollUntilVisible(phone, 'Cable 1449');
+  });
+});
+
 test.describe('with a catalogue', () => {
   test.use({
     companySpec: {
@@ -155,10 +175,6 @@ test.describe('with a catalogue', () => {
     await company.pushOperation('crew', { scanEvents });
     await phone.navigate('ItemDetail', { itemId });
     await phone.getText('Found').first().hover();
-
-    await expect(async () => {
-      await phone.page.mouse.wheel(0, 2000);
-      await expect(phone.getText('Loaded for Founders Summit')).toBeInViewport({ timeout: 500 });
-    }).toPass();
+    await scrollUntilVisible(phone, 'Loaded for Founders Summit');
   });
 });

@@ -26,14 +26,16 @@ it('searches regardless of case, accents and word order', async () => {
 
 it('filters by status, and names the job of an item that is out', async () => {
   await renderEquipment();
-  await pressControl(/^Out$/);
+  await pressControl('Lost');
+  expect(screen.getByText('Nothing with this status')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Out'));
   expect(screen.getByText('MIXER · Studio B')).toBeOnTheScreen();
   expect(screen.queryByText('Décor drape')).toBeNull();
 });
 
 it('does not read the catalogue while covered, and shows the changes when focused again', async () => {
   const { api, getSession, navigate } = await renderEquipment();
-  await act(async () => navigate('Dispatches', undefined));
+  await navigate('Dispatches');
   const getItems = jest.spyOn(getSession().view, 'getItems');
   await act(() => {
     api.putRecords({ items: [createItem({ id: 'hazer', name: 'Hazer' })] });

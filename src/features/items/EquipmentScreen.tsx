@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { findItemByRead } from '../../domain/codes';
-import { CardList } from '../../shared/components/CardList';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { Fab } from '../../shared/components/Fab';
 import { FilterChips } from '../../shared/components/FilterChips';
@@ -14,8 +14,9 @@ import { SearchField } from '../../shared/components/SearchField';
 import { SyncBanner } from '../../sync/components/SyncBanner';
 import { useSession } from '../../sync/SessionContext';
 import { useFocusedViewState } from '../../sync/useFocusedViewState';
+import { CatalogueList } from './CatalogueList';
+import { styles } from './EquipmentScreen.styles';
 import { EquipmentTiles } from './EquipmentTiles';
-import { ItemRow } from './ItemRow';
 import { STATUS_FILTERS, useCatalogue, type StatusFilter } from './useCatalogue';
 
 export function EquipmentScreen(): ReactElement {
@@ -27,7 +28,6 @@ export function EquipmentScreen(): ReactElement {
   const [filter, setFilter] = useState<StatusFilter>('all');
   const query = useDeferredValue(typedQuery).trim();
   const { isEmpty, matchCount, items } = useCatalogue(viewState, query, filter);
-  const sections = useMemo(() => [{ key: 'items', rows: items }], [items]);
 
   const openItem = (itemId: string): void => navigation.navigate('ItemDetail', { itemId });
   const registerItem = (): void => navigation.navigate('RegisterItem', {});
@@ -40,6 +40,8 @@ export function EquipmentScreen(): ReactElement {
         ? t('equipment.filterWithCount', { filter: getFilterName(value), count: items.length })
         : getFilterName(value),
   }));
+
+  const filterChips = <FilterChips options={filterOptions} value={filter} onChange={setFilter} />;
 
   // A keyboard-mode barcode scanner types the code and then presses Enter.
   function openTypedCode(): void {
@@ -87,21 +89,19 @@ export function EquipmentScreen(): ReactElement {
         </Header>
       }
     >
-      <CardList
-        // A new search starts at the top.
+      {!isEmpty && query !== '' && <View style={styles.searchFilters}>{filterChips}</View>}
+      <CatalogueList
+        // A new search starts at the top. The filters stay outside, to keep their scroll offset.
         key={query}
-        hasTabBar
-        hasFab
-        sections={sections}
-        getRowKey={(item) => item.id}
-        renderRow={(item) => <ItemRow item={item} onPress={() => openItem(item.id)} />}
-        onRefresh={() => session.syncNow()}
+        items={items}
+        onOpenItem={openItem}
         empty={renderEmptyState()}
         header={
-          !isEmpty && (
+          !isEmpty &&
+          query === '' && (
             <>
-              {query === '' && <EquipmentTiles view={viewState.view} />}
-              <FilterChips options={filterOptions} value={filter} onChange={setFilter} />
+              <EquipmentTiles view={viewState.view} />
+              {filterChips}
             </>
           )
         }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { startOfWeek } from 'date-fns';
+import { subWeeks } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -45,8 +45,8 @@ export function EquipmentTiles({ view }: { view: RecordView }): ReactElement {
 
   const openMovements = view.getMovements().filter(({ status }) => status === 'open');
   const overdueCount = openMovements.filter((movement) => isMovementOverdue(view, movement, nowMs)).length;
-  const weekStartAt = startOfWeek(nowMs).toISOString();
-  const incidentCount = view.getIncidents().filter(({ at }) => at >= weekStartAt).length;
+  const weekAgoAt = subWeeks(nowMs, 1).toISOString();
+  const incidentCount = view.getIncidents().filter(({ at }) => at >= weekAgoAt).length;
 
   const describeOpenCount = (count: number): string =>
     count === 0 ? t('tiles.noneOpen') : t('tiles.open', { count });
@@ -74,7 +74,7 @@ export function EquipmentTiles({ view }: { view: RecordView }): ReactElement {
           tone="danger"
           title={t('tiles.incidents')}
           detail={
-            incidentCount === 0 ? t('tiles.noneThisWeek') : t('tiles.thisWeek', { count: incidentCount })
+            incidentCount === 0 ? t('tiles.noneInPastWeek') : t('tiles.inPastWeek', { count: incidentCount })
           }
           onPress={() => navigation.navigate('Incidents')}
         />

@@ -15,8 +15,8 @@ export function HistoryFooter({ history }: { history: ItemHistory }): ReactEleme
     <>
       {isEmpty && <SectionHeader title={t('history.title')} />}
       {state === 'loading' && <SkeletonRows rowCount={2} />}
-      {state === 'offline' && <Banner tone="neutral" icon="cloud-off-outline" title={t('history.offline')} />}
-      {state === 'complete' && isEmpty && <Banner tone="neutral" icon="history" title={t('history.empty')} />}
+      {state === 'offline' && <Banner tone="info" icon="cloud-off-outline" title={t('history.offline')} />}
+      {state === 'complete' && isEmpty && <Banner tone="info" icon="history" title={t('history.empty')} />}
       {state === 'failed' && (
         <Banner
           tone="warning"

@@ -33,7 +33,7 @@ function DispatchDetail({ movement, onBack }: { movement: Movement; onBack: () =
   const target = useMemo(() => ({ kind: 'movementReturn', movementId: movement.id }) as const, [movement.id]);
   const { scannerProps, checkByHand } = useScanCheck(target);
   const targetLabel = useTargetLabel(target);
-  const scanner = useScannerToggle();
+  const scanner = useScannerToggle(scannerProps.scanFeedback);
   const summary = useMovementSummary(movement);
   const name = getMovementName(movement);
   const isOpen = movement.status === 'open';

@@ -40,7 +40,7 @@ it('clears the text and the items when the draft is discarded', async () => {
   const { navigate } = await renderDraftWithItem();
   await pressControl('Discard draft');
   await pressControl('Discard');
-  await act(async () => navigate('NewDispatch', undefined));
+  await navigate('NewDispatch');
   expect(await screen.findByText('No items yet.')).toBeOnTheScreen();
   expect(screen.queryByDisplayValue('Studio B')).toBeNull();
 });

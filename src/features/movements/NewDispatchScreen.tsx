@@ -30,20 +30,16 @@ const DRAFT_TARGET: ScanTarget = { kind: 'dispatchDraft' };
 export function NewDispatchScreen({ navigation }: RootScreenProps<'NewDispatch'>): ReactElement {
   const { t } = useTranslation(['movements', 'common']);
   const goBack = (): void => navigation.goBack();
-  const formState = useDispatchForm(goBack);
+  const { scannerProps, checkByHand } = useScanCheck(DRAFT_TARGET);
+  const { scanFeedback } = scannerProps;
+  const formState = useDispatchForm(scanFeedback.showFeedback, goBack);
   const { form, errors } = formState;
   const items = useRecords((view) => listDraftItems(view, form.entries), [form.entries]);
-  const { scannerProps, checkByHand } = useScanCheck(DRAFT_TARGET);
-  const scanner = useScannerToggle();
+  const scanner = useScannerToggle(scanFeedback);
   const [isPicking, setIsPicking] = useState(false);
   const emptyNote = (
-    <Banner tone="neutral" icon="line-scan" title={t('form.emptyTitle')} message={t('form.emptyMessage')} />
+    <Banner tone="info" icon="line-scan" title={t('form.emptyTitle')} message={t('form.emptyMessage')} />
   );
-
-  function closeScanner(): void {
-    scannerProps.scanFeedback.clearFeedback();
-    scanner.close();
-  }
 
   function addPickedItem(item: Item): void {
     if (item.isCase)
@@ -57,9 +53,9 @@ export function NewDispatchScreen({ navigation }: RootScreenProps<'NewDispatch'>
         {...scannerProps}
         initialMode="camera"
         title={t('form.title')}
-        header={<Header title={t('form.title')} onBack={closeScanner} />}
+        header={<Header title={t('form.title')} onBack={scanner.close} />}
         summary={t('common:itemCount', { count: items.length })}
-        footer={<Button label={t('common:actions.done')} onPress={closeScanner} />}
+        footer={<Button label={t('common:actions.done')} onPress={scanner.close} />}
       >
         <DraftItemList items={items} empty={emptyNote} />
       </ScannerLayout>
@@ -111,7 +107,7 @@ export function NewDispatchScreen({ navigation }: RootScreenProps<'NewDispatch'>
       footer={footer}
     >
       <DraftItemList items={items} header={listHeader} empty={emptyNote} />
-      <FeedbackToast scanFeedback={scannerProps.scanFeedback} />
+      <FeedbackToast scanFeedback={scanFeedback} />
       <ItemPickerSheet
         isVisible={isPicking}
         title={t('form.addByName')}

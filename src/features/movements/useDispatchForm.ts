@@ -6,6 +6,7 @@ import { planSaveDispatch, validateDispatchForm, type DispatchForm } from '../..
 import { findOpenJobs, getJobName } from '../../domain/jobs';
 import { joinLines } from '../../scanner/check/checkText';
 import { DISPATCH_DRAFT } from '../../scanner/check/dispatchDraft';
+import type { ScanFeedback } from '../../scanner/input/useScanFeedback';
 import { useDialog } from '../../shared/hooks/useDialog';
 import { useSaveErrorToast } from '../../shared/hooks/useSaveErrorToast';
 import { useToast } from '../../shared/hooks/useToast';
@@ -27,7 +28,10 @@ export interface DispatchFormState {
 }
 
 /** The stored draft is the form's state, so every keystroke and scan survives a crash. */
-export function useDispatchForm(onFinished: () => void): DispatchFormState {
+export function useDispatchForm(
+  showFeedback: (feedback: ScanFeedback) => void,
+  onFinished: () => void,
+): DispatchFormState {
   const { t } = useTranslation(['movements', 'check', 'common']);
   const session = useSession();
   const { confirm } = useDialog();
@@ -59,7 +63,7 @@ export function useDispatchForm(onFinished: () => void): DispatchFormState {
     if (result.kind === 'invalid') {
       // The field with the error may be scrolled out of view.
       const detail = joinLines(Object.values(describeDispatchErrors(t, result.errors)));
-      showToast({ tone: 'danger', title: t('form.notSaved'), detail });
+      showFeedback({ cue: 'refusal', title: t('form.notSaved'), detail });
       return;
     }
     const jobNames = Array.from(new Set(previousJobs.map(getJobName)));

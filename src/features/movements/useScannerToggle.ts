@@ -1,6 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
+import type { ScanFeedbackState } from '../../scanner/input/useScanFeedback';
+
 interface ScannerToggle {
   isOpen: boolean;
   open: () => void;
@@ -8,9 +10,15 @@ interface ScannerToggle {
 }
 
 /** For a screen that shows its scanner in place. Going back closes an open scanner and keeps the screen. */
-export function useScannerToggle(): ScannerToggle {
+export function useScannerToggle({ clearFeedback }: ScanFeedbackState): ScannerToggle {
   const [isOpen, setIsOpen] = useState(false);
-  const close = (): void => setIsOpen(false);
+
+  function updateOpen(value: boolean): void {
+    clearFeedback();
+    setIsOpen(value);
+  }
+
+  const close = (): void => updateOpen(false);
   usePreventRemove(isOpen, close);
-  return { isOpen, open: () => setIsOpen(true), close };
+  return { isOpen, open: () => updateOpen(true), close };
 }

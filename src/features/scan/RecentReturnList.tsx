@@ -7,7 +7,6 @@ import type { RecentReturn } from '../../domain/recentReturns';
 import type { UndoEntry } from '../../domain/records';
 import { joinLines, joinParts } from '../../scanner/check/checkText';
 import { CardList } from '../../shared/components/CardList';
-import { EmptyState } from '../../shared/components/EmptyState';
 import { ItemIconTile } from '../../shared/components/ItemIconTile';
 import { ListRow } from '../../shared/components/ListRow';
 import { useFormat } from '../../shared/i18n/useFormat';
@@ -18,29 +17,20 @@ interface RecentReturnListProps {
 }
 
 export function RecentReturnList({ returns, onUndo }: RecentReturnListProps): ReactElement {
-  const { t } = useTranslation(['scan', 'check', 'common']);
+  const { t } = useTranslation(['check', 'common']);
   const { formatTime } = useFormat();
   return (
     <CardList
       hasFooter
-      sections={[
-        { key: 'returns', title: t('return.listTitle'), count: returns.length, tone: 'info', rows: returns },
-      ]}
+      sections={[{ key: 'returns', rows: returns }]}
       getRowKey={({ item }) => item.id}
-      empty={
-        <EmptyState
-          icon="keyboard-return"
-          title={t('return.emptyTitle')}
-          message={t('return.emptyMessage')}
-        />
-      }
       renderRow={({ item, jobs, at, undoEntry }) => (
         <ListRow
           testID={`returned-${getDisplayCode(item) ?? item.id}`}
           left={<ItemIconTile item={item} tone="info" />}
           title={item.name}
           subtitle={joinLines([
-            ...jobs.map((job) => t('check:returnedFrom', { job: getJobName(job) })),
+            ...jobs.map((job) => t('returnedFrom', { job: getJobName(job) })),
             joinParts([getDisplayCode(item), formatTime(at)]),
           ])}
           subtitleLines={0}

@@ -8,6 +8,7 @@ import { ScannerLayout } from '../../scanner/input/ScannerLayout';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { Header } from '../../shared/components/Header';
 import { SegmentedControl } from '../../shared/components/SegmentedControl';
+import { Text } from '../../shared/components/Text';
 import type { ScanTarget } from '../../shared/scanTypes';
 import { SyncBanner } from '../../sync/components/SyncBanner';
 import { useSession } from '../../sync/SessionContext';
@@ -39,18 +40,28 @@ export function ScanScreen(): ReactElement {
     setPurpose(nextPurpose);
   }
 
+  const hasReturns = returns.length > 0;
+  const summary = hasReturns ? t('return.count', { count: returns.length }) : t(`${purpose}.hint`);
   const title = t(isReturning ? 'check:target.anyReturn' : 'lookUp.title');
   return (
     <ScannerLayout
       hasTabBar
       initialMode="camera"
       title={title}
-      header={<Header title={title} />}
-      summary={returns.length > 0 ? t('return.count', { count: returns.length }) : t(`${purpose}.hint`)}
+      header={
+        <Header title={title}>
+          {hasReturns && (
+            <Text variant="section" color="onBrand" isCentered>
+              {summary}
+            </Text>
+          )}
+        </Header>
+      }
+      summary={summary}
       scanFeedback={scanFeedback}
       onRead={isReturning ? scannerProps.onRead : lookUp}
       onSweep={isReturning ? scannerProps.onSweep : undefined}
-      isCameraExpanded={returns.length === 0}
+      isCameraExpanded={!hasReturns}
       footer={
         <SegmentedControl
           accessibilityLabel={t('purpose')}
@@ -64,10 +75,14 @@ export function ScanScreen(): ReactElement {
       }
     >
       <SyncBanner />
-      {isReturning ? (
+      {hasReturns ? (
         <RecentReturnList returns={returns} onUndo={undoEntry} />
       ) : (
-        <EmptyState icon="line-scan" title={t('lookUp.emptyTitle')} message={t('lookUp.emptyMessage')} />
+        <EmptyState
+          icon={isReturning ? 'keyboard-return' : 'line-scan'}
+          title={t(`${purpose}.emptyTitle`)}
+          message={t(`${purpose}.emptyMessage`)}
+        />
       )}
     </ScannerLayout>
   );

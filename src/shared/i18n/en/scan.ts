@@ -10,9 +10,8 @@ export const scan = {
   return: {
     mode: 'Return',
     hint: 'Scan gear back in',
-    count_one: '{{count, number}} item returned',
-    count_other: '{{count, number}} items returned',
-    listTitle: 'You just returned',
+    count_one: 'You just returned {{count, number}} item',
+    count_other: 'You just returned {{count, number}} items',
     emptyTitle: 'Check gear in from any job',
     emptyMessage: 'Scan items in any order. Each one is returned from the event or dispatch that has it.',
   },
