@@ -35,7 +35,7 @@ test('a mixed return finds and names the job of each item and case', async ({ ph
   await phone.getButton('Check all contents').click();
 
   await expect(phone.page.getByTestId('returned-MIC0088')).toContainText('From Founders Summit');
-  await expect(phone.getText('You just returned 4 items')).toBeVisible();
+  await expect(phone.getText('4 items returned')).toBeVisible();
   await expectServerValues(company, 'lines', 'stage', ['returned', 'returned', 'returned']);
   await expectServerValues(company, 'movements', 'closedAt', [expect.any(String)]);
 });

@@ -40,6 +40,12 @@ export function CodeCard(): ReactElement {
 
   return (
     <Card>
+      <Button
+        variant="secondary"
+        icon="line-scan"
+        label={t(value.code === '' ? 'code.scan' : 'code.scanAgain')}
+        onPress={openScanner}
+      />
       <TextField
         ref={ref}
         label={t('code.label')}
@@ -54,12 +60,6 @@ export function CodeCard(): ReactElement {
         options={CODE_TYPES.map((codeType) => ({ value: codeType, label: t(`common:codeType.${codeType}`) }))}
         value={value.codeType}
         onChange={(codeType) => onChange({ ...value, codeType })}
-      />
-      <Button
-        variant="secondary"
-        icon="line-scan"
-        label={t(value.code === '' ? 'code.scan' : 'code.scanAgain')}
-        onPress={openScanner}
       />
       <ScanSheet
         isVisible={isScanning}

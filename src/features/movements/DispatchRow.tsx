@@ -31,7 +31,6 @@ export function DispatchRow({
       subtitle={joinLines([movement.destination && movement.reason, joinParts([dateText, progressText])])}
       subtitleLines={0}
       right={isOverdue && <Chip tone="danger" label={t('overdue')} />}
-      hasChevron={!isOverdue}
       onPress={onPress}
     />
   );

@@ -10,8 +10,8 @@ export const scan = {
   return: {
     mode: 'Return',
     hint: 'Scan gear back in',
-    count_one: 'You just returned {{count, number}} item',
-    count_other: 'You just returned {{count, number}} items',
+    count_one: '{{count, number}} item returned',
+    count_other: '{{count, number}} items returned',
     emptyTitle: 'Check gear in from any job',
     emptyMessage: 'Scan items in any order. Each one is returned from the event or dispatch that has it.',
   },
