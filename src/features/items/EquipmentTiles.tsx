@@ -30,7 +30,9 @@ function Tile({ icon, tone, title, detail, onPress }: TileProps): ReactElement {
     <Card onPress={onPress} accessibilityLabel={`${title}, ${detail}`} style={styles.tile}>
       <IconTile icon={icon} tone={tone} />
       <View>
-        <Text variant="rowTitle">{title}</Text>
+        <Text variant="rowTitle" numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </Text>
         <Text variant="secondary">{detail}</Text>
       </View>
     </Card>
@@ -101,5 +103,5 @@ export function EquipmentTiles({ view }: { view: RecordView }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  tile: { flex: 1, gap: spacing.sm, paddingVertical: spacing.md },
+  tile: { flex: 1, gap: spacing.sm, padding: spacing.md },
 });
