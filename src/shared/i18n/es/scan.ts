@@ -14,7 +14,6 @@ export const scan: Translation['scan'] = {
     hint: 'Lee lo que vuelve',
     count_one: '{{count, number}} artículo devuelto',
     count_other: '{{count, number}} artículos devueltos',
-    listTitle: 'Acabas de devolver',
     emptyTitle: 'Devuelve material de cualquier trabajo',
     emptyMessage:
       'Lee los artículos en cualquier orden. Cada uno se devuelve del evento o la salida donde está.',

@@ -14,7 +14,6 @@ export const scan: Translation['scan'] = {
     hint: 'Leia o que voltou',
     count_one: '{{count, number}} item devolvido',
     count_other: '{{count, number}} itens devolvidos',
-    listTitle: 'Você acabou de devolver',
     emptyTitle: 'Devolva material de qualquer trabalho',
     emptyMessage: 'Leia os itens em qualquer ordem. Cada um é devolvido do evento ou da saída em que está.',
   },
