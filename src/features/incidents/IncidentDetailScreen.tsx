@@ -43,6 +43,7 @@ export function IncidentDetailScreen({ route, navigation }: RootScreenProps<'Inc
       banner={<SyncBanner />}
       onRefresh={() => session.syncNow()}
     >
+      <IncidentLinks incident={incident} />
       <Card>
         <Text variant="section" role="heading">
           {t('detail.whatHappened')}
@@ -57,7 +58,6 @@ export function IncidentDetailScreen({ route, navigation }: RootScreenProps<'Inc
           />
         )}
       </Card>
-      <IncidentLinks incident={incident} />
     </Screen>
   );
 }

@@ -6,7 +6,6 @@ import type { Incident } from '../../domain/records';
 import { describeItem } from '../../scanner/picker/describeItem';
 import { IconTile } from '../../shared/components/IconTile';
 import { ItemIconTile } from '../../shared/components/ItemIconTile';
-import { ItemStatusChip } from '../../shared/components/ItemStatusChip';
 import { ListRow } from '../../shared/components/ListRow';
 import { RowGroup } from '../../shared/components/RowGroup';
 import { useFormat } from '../../shared/i18n/useFormat';
@@ -16,7 +15,7 @@ import { useDescribeAuthor } from '../../sync/useDescribeAuthor';
 /** The incident's item, event and maintenance order, as far as it has them. */
 export function IncidentLinks({ incident }: { incident: Incident }): ReactElement | null {
   const { id, itemId, eventId } = incident;
-  const { t } = useTranslation(['incidents', 'maintenance']);
+  const { t } = useTranslation(['incidents', 'maintenance', 'common']);
   const navigation = useNavigation();
   const { formatDateTime } = useFormat();
   const describeAuthor = useDescribeAuthor();
@@ -34,8 +33,8 @@ export function IncidentLinks({ incident }: { incident: Incident }): ReactElemen
         <ListRow
           left={<ItemIconTile item={item} />}
           title={item.name}
-          subtitle={describeItem(item)}
-          right={<ItemStatusChip status={item.status} />}
+          subtitle={describeItem(item, t(`common:itemStatus.${item.status}`))}
+          hasChevron
           onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
         />
       )}

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Incident } from '../../domain/records';
-import { joinLines } from '../../scanner/check/checkText';
-import { Chip } from '../../shared/components/Chip';
+import { joinLines, joinParts } from '../../scanner/check/checkText';
 import { IconTile } from '../../shared/components/IconTile';
 import { ListRow } from '../../shared/components/ListRow';
 import { useRecords } from '../../sync/hooks';
@@ -17,15 +16,14 @@ export function IncidentRow({ incident }: { incident: Incident }): ReactElement 
   const navigation = useNavigation();
   const describeAuthor = useDescribeAuthor();
   const item = useRecords((view) => (itemId === null ? undefined : view.getItem(itemId)), [itemId]);
-  const appearance = CATEGORY_APPEARANCES[category];
 
   return (
     <ListRow
-      left={<IconTile {...appearance} />}
-      title={item?.name ?? t('noItem')}
+      left={<IconTile {...CATEGORY_APPEARANCES[category]} />}
+      title={joinParts([t(`common:incidentCategory.${category}`), item?.name ?? t('noItem')])}
       subtitle={joinLines([describeAuthor(createdBy, at), description])}
       subtitleLines={3}
-      right={<Chip tone={appearance.tone} label={t(`common:incidentCategory.${category}`)} />}
+      hasChevron
       onPress={() => navigation.navigate('IncidentDetail', { incidentId: id })}
     />
   );

@@ -1,4 +1,4 @@
-import { isSameWeek } from 'date-fns';
+import { subWeeks } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -30,7 +30,8 @@ export function IncidentsScreen({ navigation }: RootScreenProps<'Incidents'>): R
   );
   const rows = incidents.filter(({ category }) => filter === 'all' || category === filter);
   const hasIncidents = incidents.length > 0;
-  const isThisWeek = ({ at }: Incident): boolean => isSameWeek(at, nowMs);
+  const weekAgoAt = subWeeks(nowMs, 1).toISOString();
+  const isInPastWeek = ({ at }: Incident): boolean => at >= weekAgoAt;
 
   function openForm(): void {
     // A filter could hide the new incident.
@@ -66,8 +67,8 @@ export function IncidentsScreen({ navigation }: RootScreenProps<'Incidents'>): R
     >
       <CardList
         sections={[
-          { key: 'thisWeek', title: t('list.thisWeek'), rows: rows.filter(isThisWeek) },
-          { key: 'earlier', title: t('list.earlier'), rows: rows.filter((row) => !isThisWeek(row)) },
+          { key: 'pastWeek', title: t('list.pastWeek'), rows: rows.filter(isInPastWeek) },
+          { key: 'earlier', title: t('list.earlier'), rows: rows.filter((row) => !isInPastWeek(row)) },
         ]}
         getRowKey={({ id }) => id}
         renderRow={(incident) => <IncidentRow incident={incident} />}

@@ -20,7 +20,7 @@ import { RowGroup } from '../../shared/components/RowGroup';
 import { useNow } from '../../shared/hooks/useNow';
 import { useRecords } from '../../sync/hooks';
 import { useSession } from '../../sync/SessionContext';
-import { useDescribeLastScan } from './useDescribeLastScan';
+import { useDescribeAuthor } from '../../sync/useDescribeAuthor';
 
 interface LineDetailsSheetProps {
   line: PickLine;
@@ -40,7 +40,7 @@ export function LineDetailsSheet({
   const session = useSession();
   const navigation = useNavigation();
   const nowMs = useNow();
-  const describeLastScan = useDescribeLastScan();
+  const describeAuthor = useDescribeAuthor();
   const evaluation = useRecords(
     (view) => {
       const item = view.getItem(line.itemId);
@@ -76,7 +76,7 @@ export function LineDetailsSheet({
           subtitleLines={0}
           subtitle={joinLines([
             joinParts([getDisplayCode(item), item.category]),
-            line.stage !== 'pending' && describeLastScan(line, nowMs),
+            line.stage !== 'pending' && describeAuthor(line.updatedBy, line.updatedAt, nowMs),
             ...describeConflicts(checkT, session.view, item, otherJobs),
           ])}
           left={<ItemIconTile item={item} />}

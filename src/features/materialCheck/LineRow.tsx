@@ -12,8 +12,8 @@ import { ItemIconTile } from '../../shared/components/ItemIconTile';
 import { ListRow } from '../../shared/components/ListRow';
 import type { CheckStage } from '../../shared/scanTypes';
 import { useRecords } from '../../sync/hooks';
+import { useDescribeAuthor } from '../../sync/useDescribeAuthor';
 import { LineStatus } from './LineStatus';
-import { useDescribeLastScan } from './useDescribeLastScan';
 
 const TILE_TONES = { pending: undefined, checked: 'success', returned: 'info' } as const;
 
@@ -33,12 +33,13 @@ function ItemLineRow({
 }: LineRowProps & { contents?: Progress }): ReactElement {
   const { line, item } = entry;
   const { t } = useTranslation(['materialCheck', 'common']);
-  const describeLastScan = useDescribeLastScan();
+  const describeAuthor = useDescribeAuthor();
   const groupName = getLineGroupName(line, stage);
   const code = getDisplayCode(item);
   const hasOpenContents = contents !== undefined && contents.doneCount < contents.totalCount;
 
-  let detail = groupName === 'pending' ? item.category : describeLastScan(line, nowMs);
+  let detail =
+    groupName === 'pending' ? item.category : describeAuthor(line.updatedBy, line.updatedAt, nowMs);
   if (hasOpenContents) detail = t(`caseProgress.${stage}`, { ...contents });
 
   return (

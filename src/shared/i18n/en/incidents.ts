@@ -4,7 +4,7 @@ export const incidents = {
   list: {
     title: 'Incidents',
     all: 'All',
-    thisWeek: 'This week',
+    pastWeek: 'Past 7 days',
     earlier: 'Earlier',
     unfinished: 'Unfinished report.',
     emptyTitle: 'No incidents',

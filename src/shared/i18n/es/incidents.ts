@@ -6,7 +6,7 @@ export const incidents: Translation['incidents'] = {
   list: {
     title: 'Incidencias',
     all: 'Todas',
-    thisWeek: 'Esta semana',
+    pastWeek: 'Últimos 7 días',
     earlier: 'Anteriores',
     unfinished: 'Reporte sin terminar.',
     emptyTitle: 'Sin incidencias',

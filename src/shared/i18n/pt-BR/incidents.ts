@@ -6,7 +6,7 @@ export const incidents: Translation['incidents'] = {
   list: {
     title: 'Ocorrências',
     all: 'Todas',
-    thisWeek: 'Esta semana',
+    pastWeek: 'Últimos 7 dias',
     earlier: 'Anteriores',
     unfinished: 'Relato não concluído.',
     emptyTitle: 'Nenhuma ocorrência',
