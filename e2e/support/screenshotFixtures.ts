@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 import { join } from 'node:path';
 
 import type { Language } from '../../src/shared/i18n/languages';
-import { typography } from '../../src/shared/theme/tokens';
 import { test as base } from './fixtures';
 import { Phone } from './phone';
 
@@ -20,17 +19,18 @@ export interface ScreenshotOptions {
   textScale: number;
 }
 
-/** A browser has no system text size, so this enlarges each style of the type scale and leaves icons alone. */
-function createTextScaleCss(textScale: number): string {
-  return Object.values(typography)
-    .map(
-      ({ fontFamily, fontSize, lineHeight }) =>
-        `[style*="${fontFamily}"][style*="font-size: ${fontSize}px"] {
-          font-size: ${fontSize * textScale}px !important;
-          line-height: ${lineHeight * textScale}px !important;
-        }`,
-    )
-    .join('\n');
+/** Runs in the page, which has no system text size. Icons and avatars, which do not scale, are `aria-hidden`. */
+function scaleText(textScale: number): void {
+  const texts = document.querySelectorAll<HTMLElement>(
+    ':is([dir], [dir] span, input, textarea):not([data-scaled])',
+  );
+  for (const element of texts) {
+    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+    if (!fontFamily.includes('Inter') || element.closest('[aria-hidden="true"]')) continue;
+    element.dataset.scaled = 'true';
+    element.style.fontSize = `${parseFloat(fontSize) * textScale}px`;
+    element.style.lineHeight = `${parseFloat(lineHeight) * textScale}px`;
+  }
 }
 
 async function setLanguage(page: Page, language: Language | 'system'): Promise<void> {
@@ -53,9 +53,12 @@ export const test = base.extend<ScreenshotOptions & { capture: (name: string) =>
   },
   capture: ({ page, captureLanguage, textScale }, provide, { project }) =>
     provide(async (name) => {
-      if (textScale !== 1) await page.addStyleTag({ content: createTextScaleCss(textScale) });
       if (captureLanguage) await setLanguage(page, captureLanguage);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
+      if (textScale !== 1) {
+        await page.evaluate(scaleText, textScale);
+        await page.waitForTimeout(ANIMATION_DURATION_MS);
+      }
       await page.screenshot({ path: join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
       if (captureLanguage) await setLanguage(page, 'system');
     }),

@@ -3,5 +3,5 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../shared/theme/tokens';
 
 export const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', gap: spacing.sm },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

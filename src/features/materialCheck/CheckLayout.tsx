@@ -9,6 +9,7 @@ import type { Event } from '../../domain/records';
 import { useScanCheck } from '../../scanner/check/useScanCheck';
 import { ScannerLayout } from '../../scanner/input/ScannerLayout';
 import { SearchField } from '../../shared/components/SearchField';
+import { useAndroidBack } from '../../shared/hooks/useAndroidBack';
 import type { CheckStage } from '../../shared/scanTypes';
 import { SyncBanner } from '../../sync/components/SyncBanner';
 import { useRecords } from '../../sync/hooks';
@@ -47,6 +48,7 @@ export function CheckLayout({
     [eventId, selectedItemId],
   );
   const selectLine = useCallback(({ line }: LineEntry) => setSelectedItemId(line.itemId), []);
+  useAndroidBack(query !== null, () => setQuery(null));
 
   const progress = getProgress(counts, stage);
   const summary = t(`progress.${stage}`, { ...progress });

@@ -53,8 +53,12 @@ export function CountTile({ count, label, tone, detail, onPress, isSelected }: C
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    // Three tiles share a row. A tile with a longer label grows, so that no word breaks.
+    minWidth: '31%',
+    flexGrow: 1,
+    flexShrink: 1,
     paddingLeft: 10,
+    paddingRight: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
     borderWidth: 2,
