@@ -9,7 +9,7 @@ import { Text } from '../../shared/components/Text';
 import { Touchable } from '../../shared/components/Touchable';
 import type { CheckStage } from '../../shared/scanTypes';
 import { createStyles } from '../../shared/theme/createStyles';
-import { sizes, spacing } from '../../shared/theme/tokens';
+import { COMPACT_MAX_FONT_SCALE, sizes, spacing } from '../../shared/theme/tokens';
 
 interface StageTabsProps {
   stage: CheckStage;
@@ -38,6 +38,7 @@ export function StageTabs({ stage: selectedStage, counts, onSelect }: StageTabsP
               isTabular
               variant={isSelected ? 'rowTitle' : 'body'}
               color={isSelected ? 'primary' : 'textSecondary'}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               style={styles.label}
             >
               {t(`checkStage.${stage}`)} {doneCount}/{totalCount}

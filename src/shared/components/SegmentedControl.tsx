@@ -59,7 +59,8 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.tile,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import type { Translation } from '../translation';
 
 export const incidents: Translation['incidents'] = {
-  report: 'Reportar incidencia',
+  report: 'Reportar',
   noItem: 'Incidencia general',
   list: {
     title: 'Incidencias',

@@ -18,7 +18,7 @@ export const materialCheck: Translation['materialCheck'] = {
     pick: 'Todo está preparado',
     load: 'Todo está cargado',
     return: 'Todo está de vuelta',
-    nextStage: 'Ir a {{stage}}',
+    nextStage: 'Siguiente: {{stage}}',
   },
   caseProgress: {
     pick: '{{doneCount}} de {{totalCount}} preparados',

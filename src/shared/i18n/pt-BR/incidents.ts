@@ -1,7 +1,7 @@
 import type { Translation } from '../translation';
 
 export const incidents: Translation['incidents'] = {
-  report: 'Relatar ocorrência',
+  report: 'Relatar',
   noItem: 'Ocorrência geral',
   list: {
     title: 'Ocorrências',

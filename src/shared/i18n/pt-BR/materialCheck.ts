@@ -18,7 +18,7 @@ export const materialCheck: Translation['materialCheck'] = {
     pick: 'Tudo separado',
     load: 'Tudo carregado',
     return: 'Tudo voltou',
-    nextStage: 'Ir para {{stage}}',
+    nextStage: 'Próximo: {{stage}}',
   },
   caseProgress: {
     pick: '{{doneCount}} de {{totalCount}} separados',

@@ -42,8 +42,8 @@ export const sweep: Translation['sweep'] = {
   swapNone: 'Não trocar',
   sweepMore: 'Varrer mais',
   showPreview: 'Ver prévia',
-  confirm_one: 'Confirmar {{count, number}} item',
-  confirm_other: 'Confirmar {{count, number}} itens',
+  confirm_one: 'Confirmar {{count, number}}',
+  confirm_other: 'Confirmar {{count, number}}',
   cap: { title: 'Limite de {{limit, number}} tags atingido.', message: 'Confirme estas e varra o restante.' },
   disconnected: { title: 'O leitor se desconectou.', message: 'As tags já lidas foram mantidas.' },
 };
