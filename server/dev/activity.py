@@ -8,6 +8,7 @@ from uuid import UUID, uuid4
 from sqlmodel import Session
 
 from dev.company_description import CreatedCompany
+from roadcase.auth.tokens import Caller
 from roadcase.enums import IncidentCategory, OrderResult, ScanMethod, ScanStage
 from roadcase.incidents.schemas import IncidentInput
 from roadcase.maintenance.schemas import MaintenanceOrderInput
@@ -29,7 +30,8 @@ class ActivityRecorder:
 
     def push_operation(self, user_key: str, operation: Operation) -> None:
         user = self.session.get_one(UserRow, self.company.users[user_key].id)
-        for result in apply_push(self.session, user, DEVICE_ID, [operation]):
+        caller = Caller(user.id, user.company_id, user.role, user.email)
+        for result in apply_push(self.session, caller, DEVICE_ID, [operation]):
             if result.status == "rejected":
                 raise ValueError(f"{result.record_type} of {user_key} rejected: {result.reason}")
 

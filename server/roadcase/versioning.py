@@ -25,10 +25,11 @@ VERSION_CHANNEL = "company_version"
 ROWS_PER_VERSION = 2000
 REQUEST_LOCK_TIMEOUT_MS = 1000
 
-SET_LOCK_TIMEOUT = text("SELECT set_config('lock_timeout', :timeout_ms, true)")
+# Setting the timeout in the FROM clause saves a round trip. Zero disables it.
 TAKE_VERSION = text("""
     UPDATE companies
     SET version = greatest(version + 1, (extract(epoch FROM clock_timestamp()) * 1e6)::bigint)
+    FROM set_config('lock_timeout', :timeout_ms, true)
     WHERE id = :company_id
     RETURNING version, clock_timestamp() AS now, pg_notify(:channel, id || ':' || version)
 """)
@@ -65,12 +66,13 @@ def begin_write(
     raises a 503 `ApiError`; with None it waits without limit.
     """
     session.flush()
-    connection = session.connection()
-    if lock_timeout_ms is not None:
-        connection.execute(SET_LOCK_TIMEOUT, {"timeout_ms": str(lock_timeout_ms)})
+    parameters = {
+        "company_id": company_id,
+        "channel": VERSION_CHANNEL,
+        "timeout_ms": str(lock_timeout_ms or 0),
+    }
     try:
-        parameters = {"company_id": company_id, "channel": VERSION_CHANNEL}
-        row = connection.execute(TAKE_VERSION, parameters).one()
+        row = session.connection().execute(TAKE_VERSION, parameters).one()
     except OperationalError as error:
         if not isinstance(error.orig, LockNotAvailable):
             raise

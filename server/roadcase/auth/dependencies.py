@@ -3,18 +3,26 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from roadcase.auth.tokens import authenticate_token
+from roadcase.auth.tokens import Caller, TokenClaims, decode_token, load_caller
 from roadcase.database import EngineDep
-from roadcase.models import UserRow
 from roadcase.settings import SettingsDep
 
 
-def get_current_user(
-    engine: EngineDep,
+async def get_token_claims(
     settings: SettingsDep,
     credentials: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())],
-) -> UserRow:
-    return authenticate_token(engine, settings, credentials.credentials)
+) -> TokenClaims:
+    return decode_token(settings, credentials.credentials)
 
 
-CurrentUser = Annotated[UserRow, Depends(get_current_user)]
+# For a route that calls `authenticate_claims` in its own transaction. Others take CurrentUser.
+TokenClaimsDep = Annotated[TokenClaims, Depends(get_token_claims)]
+
+
+def get_current_user(engine: EngineDep, claims: TokenClaimsDep) -> Caller:
+    # The route's session would hold its connection while the route waits for a worker thread,
+    # which deadlocks once every thread waits for a connection.
+    return load_caller(engine, claims)
+
+
+CurrentUser = Annotated[Caller, Depends(get_current_user)]

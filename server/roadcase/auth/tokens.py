@@ -1,20 +1,50 @@
+from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from uuid import UUID
 
 import jwt
-from sqlalchemy import Engine
-from sqlmodel import Session
+from sqlalchemy import Connection, Engine, text
 
+from roadcase.enums import Role
 from roadcase.errors import ApiError
 from roadcase.models import UserRow
 from roadcase.settings import Settings
 
 ALGORITHM = "HS256"
 TOKEN_LIFETIME = timedelta(days=30)
+INVALID_TOKEN_MESSAGE = "The token is invalid, expired or revoked."
+
+# Every request runs this, and loading a `UserRow` takes twice as long.
+SELECT_CALLER = text("""
+    SELECT role, email FROM users
+    WHERE id = :user_id AND company_id = :company_id AND token_version = :token_version
+      AND is_active
+""")
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    """The content of a signed, unexpired token. Only `authenticate_claims` detects revocation."""
+
+    user_id: UUID
+    company_id: UUID
+    token_version: int
+
+
+@dataclass(frozen=True)
+class Caller:
+    """The authenticated user of a request."""
+
+    id: UUID
+    company_id: UUID
+    role: Role
+    email: str
 
 
 def create_token(settings: Settings, user: UserRow) -> str:
     claims = {
         "sub": str(user.id),
+        "company": str(user.company_id),
         "ver": user.token_version,
         "exp": datetime.now(UTC) + TOKEN_LIFETIME,
     }
@@ -22,18 +52,25 @@ def create_token(settings: Settings, user: UserRow) -> str:
     return jwt.encode(claims, key, algorithm=ALGORITHM)
 
 
-def authenticate_token(engine: Engine, settings: Settings, token: str) -> UserRow:
-    """Return the active user of `token`, or raise a 401 `ApiError`."""
-    invalid_token = ApiError(401, "invalid_token", "The token is invalid, expired or revoked.")
+def decode_token(settings: Settings, token: str) -> TokenClaims:
+    """Verify the signature and expiry of `token`, or raise a 401 `ApiError`."""
     key = jwt.Key.load(settings.jwt_secret.get_secret_value(), ALGORITHM)
     try:
-        claims = jwt.decode(token, key, algorithms=[ALGORITHM])
+        claims = jwt.decode(token, key, algorithms=[ALGORITHM], options={"require": ["company"]})
     except jwt.InvalidTokenError as error:
-        raise invalid_token from error
-    # The connection returns to the pool before the route waits for a worker thread. Holding it
-    # would deadlock once every thread waits for a connection.
-    with Session(engine, expire_on_commit=False) as session, session.begin():
-        user = session.get(UserRow, claims["sub"])
-    if user is None or not user.is_active or user.token_version != claims["ver"]:
-        raise invalid_token
-    return user
+        raise ApiError(401, "invalid_token", INVALID_TOKEN_MESSAGE) from error
+    return TokenClaims(UUID(claims["sub"]), UUID(claims["company"]), claims["ver"])
+
+
+def authenticate_claims(connection: Connection, claims: TokenClaims) -> Caller:
+    """Return the user of `claims`, or raise a 401 `ApiError` if it is inactive or revoked."""
+    row = connection.execute(SELECT_CALLER, vars(claims)).first()
+    if row is None:
+        raise ApiError(401, "invalid_token", INVALID_TOKEN_MESSAGE)
+    return Caller(claims.user_id, claims.company_id, Role(row.role), row.email)
+
+
+def load_caller(engine: Engine, claims: TokenClaims) -> Caller:
+    """Run `authenticate_claims` in a transaction of its own."""
+    with engine.begin() as connection:
+        return authenticate_claims(connection, claims)

@@ -4,10 +4,10 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
+from roadcase.auth.tokens import Caller
 from roadcase.enums import RejectionReason, Role
 from roadcase.errors import OperationRejectedError
 from roadcase.events.schemas import PickLineInput
-from roadcase.models import UserRow
 from roadcase.versioning import CompanyWrite, encode_rows
 
 ADDING_ROLES = {Role.LEAD}
@@ -84,7 +84,7 @@ RESTORE_REPLACED_LINES = """
 
 
 def add_lines(
-    write: CompanyWrite, user: UserRow, operation_id: UUID, lines: Sequence[PickLineInput]
+    write: CompanyWrite, user: Caller, operation_id: UUID, lines: Sequence[PickLineInput]
 ) -> list[str]:
     """Add `lines` as pending, and return the ids of those that the server has further along."""
     for line in lines:

@@ -1,9 +1,9 @@
 from collections.abc import Sequence
 
+from roadcase.auth.tokens import Caller
 from roadcase.derived_state import derive_item_statuses
 from roadcase.enums import IncidentCategory
 from roadcase.incidents.schemas import IncidentInput
-from roadcase.models import UserRow
 from roadcase.versioning import CompanyWrite, encode_rows
 
 INSERT_INCIDENTS = """
@@ -18,9 +18,7 @@ INSERT_INCIDENTS = """
 """
 
 
-def record_incidents(
-    write: CompanyWrite, user: UserRow, incidents: Sequence[IncidentInput]
-) -> None:
+def record_incidents(write: CompanyWrite, user: Caller, incidents: Sequence[IncidentInput]) -> None:
     write.execute_sql(INSERT_INCIDENTS, rows=encode_rows(incidents), user_id=user.id)
     lost_item_ids = {
         incident.item_id

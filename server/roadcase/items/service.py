@@ -1,11 +1,11 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
+from roadcase.auth.tokens import Caller
 from roadcase.enums import CodeType, RejectionReason
 from roadcase.errors import OperationRejectedError
 from roadcase.items.codes import CODE_COLUMNS, normalize_code, record_item_codes
 from roadcase.items.schemas import CodeAssignmentInput, ItemInput
-from roadcase.models import UserRow
 from roadcase.versioning import CompanyWrite, encode_rows
 from roadcase.wire import MAX_CODE_LENGTH
 
@@ -49,7 +49,7 @@ def find_code_owners(write: CompanyWrite, codes: Iterable[str]) -> dict[str, UUI
     return {row.code: row.item_id for row in rows}
 
 
-def register_items(write: CompanyWrite, user: UserRow, items: Sequence[ItemInput]) -> None:
+def register_items(write: CompanyWrite, user: Caller, items: Sequence[ItemInput]) -> None:
     """Store `items`. One whose code is taken is merged into the item that holds the code."""
     item_codes = [parse_item_codes(item) for item in items]
     owner_ids = find_code_owners(write, (code for codes in item_codes for code in codes.values()))
@@ -73,7 +73,7 @@ def find_merge_targets(write: CompanyWrite) -> dict[UUID, UUID]:
 
 
 def assign_codes(
-    write: CompanyWrite, user: UserRow, assignments: Sequence[CodeAssignmentInput]
+    write: CompanyWrite, user: Caller, assignments: Sequence[CodeAssignmentInput]
 ) -> None:
     for code_type, column in CODE_COLUMNS.items():
         codes_by_item_id = {

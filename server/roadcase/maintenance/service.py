@@ -1,8 +1,8 @@
 from collections.abc import Sequence
 
+from roadcase.auth.tokens import Caller
 from roadcase.derived_state import derive_item_statuses
 from roadcase.maintenance.schemas import MaintenanceOrderInput
-from roadcase.models import UserRow
 from roadcase.versioning import CompanyWrite, encode_rows
 
 UPSERT_ORDERS = """
@@ -25,9 +25,7 @@ UPSERT_ORDERS = """
 """
 
 
-def save_orders(
-    write: CompanyWrite, user: UserRow, orders: Sequence[MaintenanceOrderInput]
-) -> None:
+def save_orders(write: CompanyWrite, user: Caller, orders: Sequence[MaintenanceOrderInput]) -> None:
     """Open or close `orders`. Closing is final, and the first close to arrive wins."""
     result = write.execute_sql(UPSERT_ORDERS, rows=encode_rows(orders), user_id=user.id)
     derive_item_statuses(write, set(result.scalars()))

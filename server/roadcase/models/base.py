@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from pydantic.alias_generators import to_snake
-from sqlalchemy import BigInteger, Enum, ForeignKeyConstraint, Sequence
+from sqlalchemy import BigInteger, Enum, ForeignKeyConstraint, Index, Sequence, text
 from sqlmodel import Field, SQLModel
 
 SQLModel.metadata.naming_convention = {
@@ -41,6 +41,15 @@ def build_company_reference(
         deferrable=is_deferred or None,
         initially="DEFERRED" if is_deferred else None,
     )
+
+
+def build_pull_index(owner_column: str) -> Index:
+    """Build an index on `owner_column` and version that serves only conditions on the version.
+
+    With stale statistics the planner would otherwise use it in place of the primary key, and read
+    all rows of the owner for each lookup and each foreign key check.
+    """
+    return Index(None, owner_column, "version", postgresql_where=text("version IS NOT NULL"))
 
 
 class SyncedRow(SQLModel):

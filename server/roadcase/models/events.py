@@ -9,6 +9,7 @@ from roadcase.models.base import (
     SyncedRow,
     build_company_reference,
     build_enum_type,
+    build_pull_index,
     get_current_time,
 )
 
@@ -60,7 +61,7 @@ class PickLineRow(SyncedRow, table=True):
         build_company_reference("item_id", "items"),
         build_company_reference("updated_by", "users"),
         build_company_reference("replaces_item_id", "items"),
-        Index(None, "event_id", "version"),
+        build_pull_index("event_id"),
     )
 
     event_id: UUID = Field(primary_key=True)

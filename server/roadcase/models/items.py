@@ -5,7 +5,12 @@ from sqlalchemy import ForeignKeyConstraint, Index, UniqueConstraint, text
 from sqlmodel import Field, SQLModel
 
 from roadcase.enums import CodeType, ItemStatus
-from roadcase.models.base import SyncedRow, build_company_reference, build_enum_type
+from roadcase.models.base import (
+    SyncedRow,
+    build_company_reference,
+    build_enum_type,
+    build_pull_index,
+)
 
 
 class ItemRow(SyncedRow, table=True):
@@ -16,7 +21,7 @@ class ItemRow(SyncedRow, table=True):
         # Deferred, so that an import can write a case after its contents.
         build_company_reference("case_id", "items", is_deferred=True),
         build_company_reference("merged_into_id", "items"),
-        Index(None, "company_id", "version"),
+        build_pull_index("company_id"),
         Index("ix_items_merged", "company_id", postgresql_where=text("merged_into_id IS NOT NULL")),
     )
 
@@ -45,8 +50,8 @@ class ItemCodeRow(SQLModel, table=True):
         build_company_reference("replaced_by", "users"),
         Index(
             "uq_item_codes_current_code",
-            "company_id",
             "code",
+            "company_id",
             unique=True,
             postgresql_where=text("replaced_at IS NULL"),
         ),

@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 
-from roadcase.models import UserRow
+from roadcase.auth.tokens import Caller
 from roadcase.movements.schemas import MovementInput
 from roadcase.versioning import CompanyWrite, encode_rows
 
@@ -28,5 +28,5 @@ INSERT_MOVEMENTS = """
 """
 
 
-def open_movements(write: CompanyWrite, user: UserRow, movements: Sequence[MovementInput]) -> None:
+def open_movements(write: CompanyWrite, user: Caller, movements: Sequence[MovementInput]) -> None:
     write.execute_sql(INSERT_MOVEMENTS, rows=encode_rows(movements), user_id=user.id)

@@ -4,15 +4,16 @@ from uuid import UUID
 from fastapi import UploadFile
 from sqlmodel import Session
 
+from roadcase.auth.tokens import Caller
 from roadcase.errors import ApiError
-from roadcase.models import IncidentRow, PhotoRow, UserRow
+from roadcase.models import IncidentRow, PhotoRow
 from roadcase.photos.images import convert_to_jpeg
 from roadcase.photos.schemas import MAX_PHOTO_BYTES, PhotoUpload
 from roadcase.photos.storage import build_photo_path, write_atomically
 from roadcase.versioning import REQUEST_LOCK_TIMEOUT_MS, begin_write
 
 
-def _check_incident(session: Session, user: UserRow, upload: PhotoUpload) -> None:
+def _check_incident(session: Session, user: Caller, upload: PhotoUpload) -> None:
     incident = session.get(IncidentRow, upload.incident_id)
     if incident is None or incident.company_id != user.company_id:
         raise ApiError(404, "unknown_incident", f"Incident {upload.incident_id} does not exist.")
@@ -35,9 +36,7 @@ def _convert_upload(file: UploadFile) -> bytes:
     return convert_to_jpeg(file.file)
 
 
-def store_photo(
-    session: Session, photo_directory: Path, user: UserRow, upload: PhotoUpload
-) -> None:
+def store_photo(session: Session, photo_directory: Path, user: Caller, upload: PhotoUpload) -> None:
     """Store `upload` and stamp its incident, so that phones pull it. A repeat changes nothing."""
     _check_incident(session, user, upload)
     if _is_already_stored(session, upload):

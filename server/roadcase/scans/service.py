@@ -3,12 +3,12 @@ from collections.abc import Sequence
 from typing import Protocol
 from uuid import UUID
 
+from roadcase.auth.tokens import Caller
 from roadcase.derived_state import derive_item_statuses, derive_line_stages, derive_movement
 from roadcase.enums import RejectionReason, ScanStage
 from roadcase.errors import OperationRejectedError
 from roadcase.events.service import remove_added_lines
 from roadcase.events.tombstones import restore_events
-from roadcase.models import UserRow
 from roadcase.scans.schemas import (
     EVENT_STAGES,
     MOVEMENT_STAGES,
@@ -74,7 +74,7 @@ def derive_scanned_state(write: CompanyWrite, scans: Sequence[Scan]) -> None:
 
 def record_scans(
     write: CompanyWrite,
-    user: UserRow,
+    user: Caller,
     device_id: str,
     operation_id: UUID,
     scans: Sequence[ScanEventInput],
@@ -94,7 +94,7 @@ def record_scans(
 
 
 def reverse_scans(
-    write: CompanyWrite, user: UserRow, reversals: Sequence[ScanReversalInput]
+    write: CompanyWrite, user: Caller, reversals: Sequence[ScanReversalInput]
 ) -> None:
     scan_ids = {scan_id for reversal in reversals for scan_id in reversal.scan_event_ids}
     scans = write.execute_sql(REVERSE_SCANS, rows=encode_rows(reversals), user_id=user.id).all()

@@ -10,7 +10,7 @@ from sqlalchemy import Engine
 from sqlalchemy.exc import SQLAlchemyError
 from sqlmodel import Session
 
-from roadcase.auth.tokens import authenticate_token
+from roadcase.auth.tokens import Caller, decode_token, load_caller
 from roadcase.database import EngineDep
 from roadcase.errors import ApiError
 from roadcase.models import CompanyRow
@@ -21,7 +21,7 @@ UNAUTHORIZED_CLOSE_CODE = 4401
 FIRST_MESSAGE_TIMEOUT_SECONDS = 10
 TOKEN_CHECK_INTERVAL_SECONDS = 30
 # Without it, n scanning phones cause n * n messages. A burst still ends with its latest version.
-MIN_SEND_INTERVAL_SECONDS = 0.1
+MIN_SEND_INTERVAL_SECONDS = 0.25
 
 router = APIRouter()
 
@@ -33,6 +33,10 @@ class TokenMessage(BaseModel):
 def get_company_version(engine: Engine, company_id: UUID) -> int:
     with Session(engine) as session, session.begin():
         return session.get_one(CompanyRow, company_id).version
+
+
+async def authenticate_token(engine: Engine, settings: Settings, token: str) -> Caller:
+    return await run_in_threadpool(load_caller, engine, decode_token(settings, token))
 
 
 async def receive_message(websocket: WebSocket) -> str | bytes:
@@ -51,13 +55,13 @@ async def send_versions(websocket: WebSocket, subscription: Subscription) -> Non
 async def check_token_periodically(engine: Engine, settings: Settings, token: str) -> None:
     while True:
         await asyncio.sleep(TOKEN_CHECK_INTERVAL_SECONDS)
-        await run_in_threadpool(authenticate_token, engine, settings, token)
+        await authenticate_token(engine, settings, token)
 
 
 async def serve_client(websocket: WebSocket, engine: Engine, settings: Settings) -> None:
     async with asyncio.timeout(FIRST_MESSAGE_TIMEOUT_SECONDS):
         token = TokenMessage.model_validate_json(await receive_message(websocket)).token
-    user = await run_in_threadpool(authenticate_token, engine, settings, token)
+    user = await authenticate_token(engine, settings, token)
 
     broadcaster: VersionBroadcaster = websocket.app.state.broadcaster
     # Subscribing before the read leaves no gap in which a commit goes unreported.

@@ -2,11 +2,11 @@
 
 from uuid import UUID
 
+from roadcase.auth.tokens import Caller
 from roadcase.events.service import add_lines
 from roadcase.incidents.service import record_incidents
 from roadcase.items.service import assign_codes, find_merge_targets, register_items
 from roadcase.maintenance.service import save_orders
-from roadcase.models import UserRow
 from roadcase.movements.service import open_movements
 from roadcase.scans.service import record_scans, reverse_scans
 from roadcase.sync.schemas import Operation
@@ -34,7 +34,7 @@ def redirect_merged_items(operation: Operation, merge_targets: dict[UUID, UUID])
 
 
 def apply_operation(
-    write: CompanyWrite, user: UserRow, device_id: str, operation: Operation
+    write: CompanyWrite, user: Caller, device_id: str, operation: Operation
 ) -> list[str]:
     """Write the records of `operation`, and return the ids of its lines with a stale stage."""
     stale_line_ids = []

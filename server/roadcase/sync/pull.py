@@ -9,8 +9,8 @@ from datetime import UTC, datetime
 
 from sqlalchemy import Connection, Engine, text
 
+from roadcase.auth.tokens import TokenClaims, authenticate_claims
 from roadcase.events.tombstones import RETENTION_PERIOD
-from roadcase.models import UserRow
 from roadcase.sync.pull_sources import PULL_SOURCES
 from roadcase.wire import WireModel, format_timestamp
 
@@ -74,15 +74,15 @@ def read_page(
     return json_lists, cursor
 
 
-def read_changes(engine: Engine, user: UserRow, since: int, *, is_full_sync: bool) -> str:
-    """Return the JSON of a `PullResponse` with what changed after version `since`.
+def read_changes(engine: Engine, claims: TokenClaims, since: int, *, is_full_sync: bool) -> str:
+    """Authenticate `claims` and return the JSON of a `PullResponse` after version `since`.
 
     With `is_full_sync`, records that finished over RETENTION_PERIOD ago are left out. Any other
     pull needs them, because the phone may hold one as still open.
     """
     parameters = {
-        "company_id": user.company_id,
-        "user_id": user.id,
+        "company_id": claims.company_id,
+        "user_id": claims.user_id,
         "since": since,
         "retained_since": datetime.now(UTC) - RETENTION_PERIOD if is_full_sync else EARLIEST_TIME,
     }
@@ -90,6 +90,7 @@ def read_changes(engine: Engine, user: UserRow, since: int, *, is_full_sync: boo
         connection.execution_options(isolation_level="REPEATABLE READ")
         # A rollback would discard the connection's prepared statements, so the read commits.
         with connection.begin():
+            authenticate_claims(connection, claims)
             company = connection.execute(SELECT_COMPANY, parameters).one()
             if company.version > since:
                 json_lists, cursor = read_page(connection, parameters, company.version)

@@ -7,33 +7,42 @@ from psycopg.errors import ForeignKeyViolation, UniqueViolation
 from sqlalchemy.exc import DataError, IntegrityError
 from sqlmodel import Session
 
+from roadcase.auth.tokens import Caller
 from roadcase.enums import RejectionReason
 from roadcase.errors import OperationRejectedError
-from roadcase.models import UserRow
 from roadcase.sync.operations import apply_operation
 from roadcase.sync.results import Outcome, build_results
 from roadcase.sync.schemas import InvalidOperation, Operation, RecordResult
 from roadcase.versioning import REQUEST_LOCK_TIMEOUT_MS, CompanyWrite, begin_write
 
-FIND_OUTCOMES = """
+# Stores new operations as accepted. The SELECT sees the table as it was before the INSERT.
+REGISTER_OPERATIONS = """
+    WITH inserted AS (
+        INSERT INTO operations (id, company_id, user_id, device_id, received_at, stale_line_ids)
+        SELECT unnest(CAST(:operation_ids AS uuid[])), :company_id, :user_id, :device_id, :now, '{}'
+        ON CONFLICT (id, company_id) DO NOTHING
+    )
     SELECT id, rejection_reason, stale_line_ids FROM operations
     WHERE id = ANY(:operation_ids) AND company_id = :company_id
 """
 
-INSERT_OUTCOME = """
-    INSERT INTO operations (
-        id, company_id, user_id, device_id, received_at, rejection_reason, stale_line_ids
-    )
-    VALUES (:id, :company_id, :user_id, :device_id, :now, :rejection_reason, :stale_line_ids)
+UPDATE_OUTCOME = """
+    UPDATE operations SET rejection_reason = :rejection_reason, stale_line_ids = :stale_line_ids
+    WHERE id = :id AND company_id = :company_id
 """
 
 
-def find_outcomes(write: CompanyWrite, operations: Sequence[Operation]) -> dict[UUID, Outcome]:
-    operation_ids = [operation.id for operation in operations]
-    return {
-        row.id: Outcome(row.rejection_reason, row.stale_line_ids)
-        for row in write.execute_sql(FIND_OUTCOMES, operation_ids=operation_ids)
-    }
+def register_operations(
+    write: CompanyWrite, user: Caller, device_id: str, operations: Sequence[Operation]
+) -> dict[UUID, Outcome]:
+    """Store the new `operations`, and return the outcomes of those that were pushed before."""
+    rows = write.execute_sql(
+        REGISTER_OPERATIONS,
+        operation_ids=[operation.id for operation in operations],
+        user_id=user.id,
+        device_id=device_id,
+    )
+    return {row.id: Outcome(row.rejection_reason, row.stale_line_ids) for row in rows}
 
 
 def get_rejection_reason(error: IntegrityError | DataError) -> RejectionReason:
@@ -47,7 +56,7 @@ def get_rejection_reason(error: IntegrityError | DataError) -> RejectionReason:
 
 
 def apply_in_savepoint(
-    write: CompanyWrite, user: UserRow, device_id: str, operation: Operation
+    write: CompanyWrite, user: Caller, device_id: str, operation: Operation
 ) -> Outcome:
     try:
         with write.session.connection().begin_nested():
@@ -59,11 +68,11 @@ def apply_in_savepoint(
 
 
 def commit_operations(
-    session: Session, user: UserRow, device_id: str, operations: Sequence[Operation]
+    session: Session, user: Caller, device_id: str, operations: Sequence[Operation]
 ) -> dict[UUID, Outcome]:
     write = begin_write(session, user.company_id, lock_timeout_ms=REQUEST_LOCK_TIMEOUT_MS)
     # Read under the lock, so that a retry that overtakes its original applies only once.
-    outcomes = find_outcomes(write, operations)
+    outcomes = register_operations(write, user, device_id, operations)
     if all(operation.id in outcomes for operation in operations):
         session.rollback()
         return outcomes
@@ -72,21 +81,20 @@ def commit_operations(
         if operation.id in outcomes:
             continue
         outcome = outcomes[operation.id] = apply_in_savepoint(write, user, device_id, operation)
-        write.execute_sql(
-            INSERT_OUTCOME,
-            id=operation.id,
-            user_id=user.id,
-            device_id=device_id,
-            rejection_reason=outcome.rejection_reason and outcome.rejection_reason.value,
-            stale_line_ids=outcome.stale_line_ids,
-        )
+        if outcome.rejection_reason or outcome.stale_line_ids:
+            write.execute_sql(
+                UPDATE_OUTCOME,
+                id=operation.id,
+                rejection_reason=outcome.rejection_reason and outcome.rejection_reason.value,
+                stale_line_ids=outcome.stale_line_ids,
+            )
     session.commit()
     return outcomes
 
 
 def apply_push(
     session: Session,
-    user: UserRow,
+    user: Caller,
     device_id: str,
     operations: Sequence[Operation | InvalidOperation],
 ) -> list[RecordResult]:

@@ -1,8 +1,8 @@
 from collections.abc import Sequence
 
+from roadcase.auth.tokens import Caller
 from roadcase.enums import RejectionReason, Role
 from roadcase.errors import OperationRejectedError
-from roadcase.models import UserRow
 from roadcase.timekeeping.schemas import AttendanceInput, PunchInput
 from roadcase.versioning import CompanyWrite, encode_rows
 
@@ -35,7 +35,7 @@ INSERT_PUNCHES = """
 """
 
 
-def mark_attendance(write: CompanyWrite, user: UserRow, marks: Sequence[AttendanceInput]) -> None:
+def mark_attendance(write: CompanyWrite, user: Caller, marks: Sequence[AttendanceInput]) -> None:
     """Store `marks`. A lead's mark outranks a self check-in; among equals the latest wins.
 
     `user` must be on the event's crew, and only a lead marks others.
@@ -51,6 +51,6 @@ def mark_attendance(write: CompanyWrite, user: UserRow, marks: Sequence[Attendan
     )
 
 
-def record_punches(write: CompanyWrite, user: UserRow, punches: Sequence[PunchInput]) -> None:
+def record_punches(write: CompanyWrite, user: Caller, punches: Sequence[PunchInput]) -> None:
     """Store `punches` with their own times. A future time is kept, for the timesheet to flag."""
     write.execute_sql(INSERT_PUNCHES, rows=encode_rows(punches), user_id=user.id)

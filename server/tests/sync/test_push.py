@@ -3,7 +3,10 @@ from uuid import uuid4
 
 import pytest
 
-from roadcase.sync import push
+from dev.waiting import wait_until
+from roadcase.database import POOL_SIZE
+from roadcase.sync import push, push_queue
+from tests.sync.connections import count_lock_waiters
 from tests.sync.phone import Phone
 from tests.sync.records import (
     build_incident,
@@ -131,6 +134,33 @@ def test_push_returns_503_while_company_is_locked(phone, company, monkeypatch):
     monkeypatch.setattr(push, "REQUEST_LOCK_TIMEOUT_MS", 1)
 
     with company.begin_write():
+        response = phone.post_operations(build_record(punches=[build_punch()]))
+
+    assert (response.status_code, response.json()["code"]) == (503, "company_busy")
+
+
+def test_waiting_pushes_leave_connections_to_other_requests(phone, company, engine, monkeypatch):
+    monkeypatch.setattr(push, "REQUEST_LOCK_TIMEOUT_MS", None)
+    operations = [build_record(punches=[build_punch()]) for _ in range(2 * POOL_SIZE)]
+
+    with ThreadPoolExecutor(len(operations)) as executor, company.begin_write():
+        responses = executor.map(phone.post_operations, operations)
+        wait_until(lambda: count_lock_waiters(engine))
+        for _ in operations:
+            phone.pull_page()
+        lock_waiter_count = count_lock_waiters(engine)
+
+    assert lock_waiter_count == 1
+    assert {response.status_code for response in responses} == {200}
+
+
+def test_push_returns_503_behind_slow_push(phone, company, engine, monkeypatch):
+    monkeypatch.setattr(push, "REQUEST_LOCK_TIMEOUT_MS", None)
+    monkeypatch.setattr(push_queue, "QUEUE_TIMEOUT_SECONDS", 0.01)
+
+    with ThreadPoolExecutor() as executor, company.begin_write():
+        executor.submit(phone.push_records, punches=[build_punch()])
+        wait_until(lambda: count_lock_waiters(engine))
         response = phone.post_operations(build_record(punches=[build_punch()]))
 
     assert (response.status_code, response.json()["code"]) == (503, "company_busy")
