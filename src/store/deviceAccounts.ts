@@ -42,7 +42,13 @@ export function openDeviceAccounts(services: SyncServices): DeviceAccounts {
     },
     async loadCredentials() {
       const text = await services.secureStore.getItem(CREDENTIALS_KEY);
-      return text === null ? null : (parseStoredJson<SessionResponse>(text) ?? null);
+      const credentials = text === null ? undefined : parseStoredJson<SessionResponse>(text);
+      if (!credentials) return null;
+      const [userEntry] = await database.read([USER_KEY_PREFIX + credentials.user.id]);
+      if (userEntry) return credentials;
+      // The iOS keychain outlives an uninstall, so these are from a previous installation.
+      await services.secureStore.removeItem(CREDENTIALS_KEY);
+      return null;
     },
     async saveCredentials(credentials) {
       await database.write({ [USER_KEY_PREFIX + credentials.user.id]: JSON.stringify(credentials.user) });

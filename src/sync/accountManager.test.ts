@@ -68,7 +68,7 @@ describe('sign-in', () => {
 
   it('signs in with an emailed code', async () => {
     const app = await launchApp();
-    await app.accounts.requestCode(ANA.email);
+    await app.accounts.requestCode(ANA.email, 'en');
 
     await app.accounts.signInWithCode(ANA.email, app.api.getLastCode(ANA.email));
 
@@ -92,6 +92,18 @@ describe('sign-in', () => {
     await app.accounts.restore();
 
     expect(app.getSession().view.getItems()).toHaveLength(12);
+  });
+
+  it('starts signed out after a reinstall that kept the secure store', async () => {
+    const app = await launchApp();
+    await app.signIn();
+    await app.accounts.stop();
+    const { secureStore } = app.services;
+    const accounts = createAccountManager({ ...createFakeSyncServices({ server: app.server }), secureStore });
+
+    await accounts.restore();
+
+    expect(accounts.state.getState().kind).toBe('signedOut');
   });
 
   it('reports a failed read at launch, and restores on the next try', async () => {

@@ -23,7 +23,7 @@ export interface AccountManager {
   restore(): Promise<void>;
   /** For the user who is signed in, a sign-in keeps the session and gives it the new token. */
   signInWithPassword(email: string, password: string): Promise<void>;
-  requestCode(email: string): Promise<void>;
+  requestCode(email: string, language: string): Promise<void>;
   signInWithCode(email: string, code: string): Promise<void>;
   changePassword(change: PasswordChange): Promise<void>;
   /** Tries to upload what is pending, and resolves to the count that remains. */
@@ -82,7 +82,7 @@ export function createAccountManager(services: SyncServices): AccountManager {
     state,
     restore: () => enqueue(() => (findSession() ? undefined : reloadState())),
     signInWithPassword: async (email, password) => applyCredentials(await signInApi.logIn(email, password)),
-    requestCode: (email) => signInApi.requestCode(email),
+    requestCode: (email, language) => signInApi.requestCode(email, language),
     signInWithCode: async (email, code) => applyCredentials(await signInApi.verifyCode(email, code)),
     changePassword: async (change) => applyCredentials(await getSession().changePassword(change)),
     async prepareSignOut() {

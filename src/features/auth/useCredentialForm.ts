@@ -37,7 +37,7 @@ export function useCredentialForm({
   wrongPasswordMessage,
   onSubmit,
 }: CredentialFormOptions): CredentialForm {
-  const { t } = useTranslation('auth');
+  const { t, i18n } = useTranslation('auth');
   const accounts = useAccounts();
   const showToast = useToast();
   const form = useForm<CredentialValues>({
@@ -63,7 +63,7 @@ export function useCredentialForm({
   }
 
   async function sendCode(): Promise<void> {
-    await accounts.requestCode(form.getValues('email').trim());
+    await accounts.requestCode(form.getValues('email').trim(), i18n.language);
     if (method === 'code') showToast({ title: t('code.resent') });
     form.setValue('code', '');
     form.clearErrors();

@@ -42,7 +42,7 @@ it('gives every request a timeout', async () => {
     api.getItemHistory('item-1'),
     api.changePassword({ newPassword: 'new password' }),
     signInApi.logIn('ana@example.com', 'password'),
-    signInApi.requestCode('ana@example.com'),
+    signInApi.requestCode('ana@example.com', 'en'),
     signInApi.verifyCode('ana@example.com', '123456'),
   ]);
 
@@ -65,6 +65,16 @@ it.each([
   const { api } = createClients(failWithStatus(status, data));
 
   await expect(api.pull(0, true)).rejects.toMatchObject({ kind: 'http', status, code });
+});
+
+it("asks for the sign-in code in the app's language", async () => {
+  const httpAdapter = jest.fn(failWithStatus(429, ''));
+
+  await expect(
+    createClients(httpAdapter).signInApi.requestCode('ana@example.com', 'pt-BR'),
+  ).rejects.toThrow();
+
+  expect(httpAdapter.mock.calls[0]?.[0].headers.get('Accept-Language')).toBe('pt-BR');
 });
 
 it('opens a secure socket for an https server, with no token in its address', () => {

@@ -4,7 +4,8 @@ import type { SessionResponse } from './types';
 
 export interface SignInApi {
   logIn(email: string, password: string): Promise<SessionResponse>;
-  requestCode(email: string): Promise<void>;
+  /** `language` is the BCP 47 tag for the email's text. */
+  requestCode(email: string, language: string): Promise<void>;
   verifyCode(email: string, code: string): Promise<SessionResponse>;
 }
 
@@ -17,11 +18,12 @@ export function createSignInApi(server: ServerConnection): SignInApi {
 
   return {
     logIn: (email, password) => requestSession('/auth/login', { email: normalizeEmail(email), password }),
-    requestCode: (email) =>
+    requestCode: (email, language) =>
       sendRequest<void>(server, {
         method: 'POST',
         url: '/auth/code/request',
         data: { email: normalizeEmail(email) },
+        headers: { 'Accept-Language': language },
       }),
     verifyCode: (email, code) =>
       requestSession('/auth/code/verify', { email: normalizeEmail(email), code: code.trim() }),
