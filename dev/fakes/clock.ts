@@ -3,11 +3,11 @@ export interface FakeClock {
   advance(durationMs: number): void;
 }
 
-/** `Date.now` plus an offset, so it also follows the fake timers of Jest and Playwright. */
-export function createFakeClock(): FakeClock {
+/** `getBaseTimeMs` plus an offset. The default follows the fake timers of Jest and Playwright. */
+export function createFakeClock(getBaseTimeMs = (): number => Date.now()): FakeClock {
   let offsetMs = 0;
   return {
-    getTimeMs: () => Date.now() + offsetMs,
+    getTimeMs: () => getBaseTimeMs() + offsetMs,
     advance(durationMs) {
       offsetMs += durationMs;
     },

@@ -21,6 +21,8 @@ export interface FakeServicesOptions {
   /** Backs the stores, the secure store and the photos. The default keeps them in memory. */
   createStore?: (name: string) => KeyValueStore;
   createId?: () => string;
+  /** The time that `clock` shows before it is advanced. The default is `Date.now`. */
+  getTimeMs?: () => number;
 }
 
 /** One phone, without the services that need React. */
@@ -28,10 +30,11 @@ export function createFakeSyncServices({
   server,
   createStore,
   createId = () => crypto.randomUUID(),
+  getTimeMs,
 }: FakeServicesOptions): FakeSyncServices {
   const network = createFlag(true);
   const storage = createFakeStorage(createStore);
-  const clock = createFakeClock();
+  const clock = createFakeClock(getTimeMs);
   return {
     server: gateServerConnection(server, network),
     network,

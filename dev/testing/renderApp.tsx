@@ -12,6 +12,8 @@ import { createPreviewControls, type PreviewControls } from '../preview/previewC
 import { createUser } from './factories';
 
 export const TEST_PASSWORD = 'test-password';
+/** Saturday 13 March 2027 at noon, in the local time zone. */
+export const DEFAULT_NOW_MS = new Date('2027-03-13T12:00').getTime();
 
 export interface RenderOptions {
   /** The default is `createUser()`. */
@@ -21,6 +23,8 @@ export interface RenderOptions {
   /** The server's records. */
   records?: Partial<RecordSet>;
   isSignedIn?: boolean;
+  /** The constant time of the phone and the server. `services.clock.advance` shifts only the phone's. */
+  nowMs?: number;
   /** Runs after the first sync and before the first render. */
   prepare?: (services: FakeServices, api: MemoryApi) => void;
 }
@@ -51,8 +55,9 @@ function requireValue<Value>(value: Value | null, name: string): Value {
 export async function renderApp(options: RenderOptions = {}): Promise<RenderedApp> {
   const { user = createUser(), otherUsers = [], records, isSignedIn = true, prepare } = options;
   const accounts = [user, ...otherUsers].map((account) => ({ user: account, password: TEST_PASSWORD }));
-  const api = createMemoryApi({ accounts, records });
-  const services = createPreviewControls(createFakeServices({ server: api.connection }));
+  const getTimeMs = (): number => options.nowMs ?? DEFAULT_NOW_MS;
+  const api = createMemoryApi({ accounts, records, getTimeMs });
+  const services = createPreviewControls(createFakeServices({ server: api.connection, getTimeMs }));
   if (isSignedIn) await storeSignIn(services, user);
   prepare?.(services, api);
 

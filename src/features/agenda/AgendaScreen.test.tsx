@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { createEvent, createUser } from '../../../dev/testing/factories';
 import { pressControl } from '../../../dev/testing/interactions';
-import { renderApp } from '../../../dev/testing/renderApp';
+import { DEFAULT_NOW_MS, renderApp } from '../../../dev/testing/renderApp';
 
 const DAY_MS = 86_400_000;
 
@@ -18,7 +18,7 @@ function createEventAround(timeMs: number) {
 it("offers the company's events to a crew member who has none", async () => {
   await renderApp({
     user: createUser({ role: 'crew' }),
-    records: { events: [createEventAround(Date.now())] },
+    records: { events: [createEventAround(DEFAULT_NOW_MS)] },
   });
   expect(await screen.findByText('No events this day')).toBeOnTheScreen();
 
@@ -28,7 +28,7 @@ it("offers the company's events to a crew member who has none", async () => {
 });
 
 it('shows the next week after a swipe to the left', async () => {
-  await renderApp({ records: { events: [createEventAround(Date.now() + 7 * DAY_MS)] } });
+  await renderApp({ records: { events: [createEventAround(DEFAULT_NOW_MS + 7 * DAY_MS)] } });
   await screen.findByText('No events this day');
 
   act(() => fireGestureHandler(getByGestureTestId('week-swipe'), [{ state: State.END, translationX: -120 }]));
