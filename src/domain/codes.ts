@@ -1,4 +1,5 @@
 import type { CodeRead, ReadMethod } from '../shared/scanTypes';
+import { cleanText } from './cleanText';
 import type { CodeType, Item } from './records';
 import type { RecordView } from './recordView';
 
@@ -9,7 +10,7 @@ const HEX_SEPARATORS = /[\s:-]/g;
 const REVERSED_ISO_15693_UID = /^(?!E0)[0-9A-F]{14}E0$/;
 
 export function normalizeCode(codeType: CodeType, code: string): string {
-  if (codeType === 'qr') return code.trim();
+  if (codeType === 'qr') return cleanText(code);
   const hex = code.replace(HEX_SEPARATORS, '').toUpperCase();
   if (codeType === 'nfc' && REVERSED_ISO_15693_UID.test(hex)) {
     return (hex.match(/../g) ?? []).reverse().join('');

@@ -2,6 +2,7 @@ import type { ReadMethod } from '../shared/scanTypes';
 import { toDateKey } from '../shared/utils/dates';
 import type { ActionContext, ActionPlan } from './action';
 import { toTimestamp } from './action';
+import { cleanText } from './cleanText';
 import { isBlockedStatus } from './itemStatus';
 import { findOpenJobs, isExpectedBack, isReturnedOnMovement } from './jobs';
 import type { Item, Movement, MovementInput } from './records';
@@ -56,7 +57,7 @@ export function validateDispatchForm(
   nowMs: number,
 ): FieldErrors<DispatchField> {
   return {
-    destination: validateText(form.destination, form.reason.trim() === '' ? 1 : 0, MAX_NAME_LENGTH),
+    destination: validateText(form.destination, cleanText(form.reason) === '' ? 1 : 0, MAX_NAME_LENGTH),
     reason: validateText(form.reason, 0, MAX_NAME_LENGTH),
     expectedReturn: validateReturnDate(form.expectedReturn, nowMs),
     entries: validateItems(Array.from(resolveEntries(view, form.entries).keys())),
@@ -75,8 +76,8 @@ export function planSaveDispatch(
   const entries = Array.from(resolveEntries(view, form.entries));
   const movement: MovementInput = {
     id: context.createId(),
-    destination: form.destination.trim(),
-    reason: form.reason.trim(),
+    destination: cleanText(form.destination),
+    reason: cleanText(form.reason),
     expectedReturn: form.expectedReturn,
     itemIds: entries.map(([item]) => item.id),
     createdAt: toTimestamp(nowMs),

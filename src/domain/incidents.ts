@@ -1,6 +1,7 @@
 import type { ReadMethod } from '../shared/scanTypes';
 import type { ActionContext, ActionPlan } from './action';
 import { getItemRecordTimeMs, toTimestamp } from './action';
+import { cleanText } from './cleanText';
 import type { IncidentCategory, IncidentInput } from './records';
 import type { RecordView } from './recordView';
 import { createScans } from './scanRecords';
@@ -48,7 +49,7 @@ export function planReportIncident(
     itemId: item?.id ?? null,
     eventId: form.eventId,
     category: form.category,
-    description: form.description.trim(),
+    description: cleanText(form.description),
     photoIds: form.photoIds,
     at: toTimestamp(item ? getItemRecordTimeMs(context.nowMs, item) : context.nowMs),
     sendToMaintenance: form.sendToMaintenance,

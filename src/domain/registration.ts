@@ -1,5 +1,6 @@
 import type { ActionContext, ActionPlan } from './action';
 import { toTimestamp } from './action';
+import { cleanText } from './cleanText';
 import { CODE_FIELDS, normalizeCode } from './codes';
 import type { CodeType, ItemInput } from './records';
 import type { RecordView } from './recordView';
@@ -51,8 +52,8 @@ export function planRegisterItem(context: ActionContext, form: ItemForm): Action
 
   const item: ItemInput = {
     id: context.createId(),
-    name: form.name.trim(),
-    category: form.category.trim(),
+    name: cleanText(form.name),
+    category: cleanText(form.category),
     isCase: form.isCase,
     [CODE_FIELDS[form.codeType]]: normalizeCode(form.codeType, form.code),
   };

@@ -1,4 +1,5 @@
 import type { ActionPlan } from './action';
+import { cleanText } from './cleanText';
 import type { Item } from './records';
 
 /** The server's limits, in Unicode code points. */
@@ -30,9 +31,9 @@ export function refuseInput<Field extends string>(errors: FieldErrors<Field>): A
   return { records: null, result: { kind: 'invalid', errors } };
 }
 
-/** Measures `text` without its outer white space. */
+/** Measures `text` as `cleanText` returns it. */
 export function validateText(text: string, minLength: number, maxLength: number): FieldError | undefined {
-  const { length } = Array.from(text.trim());
+  const { length } = Array.from(cleanText(text));
   if (length > maxLength) return { kind: 'tooLong', maxLength };
   if (length >= minLength) return undefined;
   return length === 0 ? { kind: 'required' } : { kind: 'tooShort', minLength };
