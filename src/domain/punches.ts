@@ -3,6 +3,7 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { Coordinates } from '../shared/services/deviceTypes';
 import { toTimestamp, type ActionContext, type ActionPlan } from './action';
 import { findOpenPair, pairPunches, type PunchPair } from './hours';
+import { compareText } from './itemOrder';
 import type { Punch } from './records';
 import type { RecordView } from './recordView';
 
@@ -18,10 +19,22 @@ export interface PunchRequest {
   coordinates: Coordinates | null;
 }
 
+/** Whether `timeMs` is later than `nowMs` by more than two correct clocks can differ. */
+export function isFutureTime(timeMs: number, nowMs: number): boolean {
+  return timeMs > nowMs + CLOCK_SKEW_TOLERANCE_MS;
+}
+
 /** Leaves out punches from a phone whose clock was far ahead, so that they do not block today's. */
 function listPunchesUntil(view: RecordView, nowMs: number): Punch[] {
-  const latestTimestamp = toTimestamp(nowMs + CLOCK_SKEW_TOLERANCE_MS);
-  return view.getPunches().filter(({ at }) => at <= latestTimestamp);
+  return view.getPunches().filter(({ at }) => !isFutureTime(Date.parse(at), nowMs));
+}
+
+/** The punches that `listPunchPairs` leaves out and the timesheet counts, earliest first. */
+export function listFuturePunches(view: RecordView, nowMs: number): Punch[] {
+  return view
+    .getPunches()
+    .filter(({ at }) => isFutureTime(Date.parse(at), nowMs))
+    .sort((left, right) => compareText(left.at, right.at));
 }
 
 /** The view holds only the signed-in user's punches. */

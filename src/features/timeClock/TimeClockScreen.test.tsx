@@ -1,23 +1,32 @@
-import { screen } from '@testing-library/react-native';
-import { addMinutes, startOfHour, subDays, subMinutes, subWeeks } from 'date-fns';
+import { act, screen } from '@testing-library/react-native';
 
 import { createPunch } from '../../../dev/testing/factories';
 import { pressControl } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderApp';
 import type { Punch } from '../../domain/records';
 
+const HOUR_MS = 3_600_000;
+const SATURDAY_NIGHT = '2027-02-13T03:10';
+
+function createLocalPunch(type: Punch['type'], localTime: string): Punch {
+  return createPunch({ id: `punch-${localTime}`, type, at: new Date(localTime).toISOString() });
+}
+
 function renderTimeClock(punches: Punch[] = []) {
-  return renderScreen('Tabs', { screen: 'Clock' }, { records: { punches } });
+  const nowMs = new Date(SATURDAY_NIGHT).getTime();
+  return renderScreen('Tabs', { screen: 'Clock' }, { records: { punches }, nowMs });
 }
 
-function createOpenPunch(ageMinutes: number): Punch {
-  return createPunch({ at: subMinutes(Date.now(), ageMinutes).toISOString() });
-}
+describe('with a pair that is open since Friday 21:40', () => {
+  beforeEach(() => renderTimeClock([createLocalPunch('in', '2027-02-12T21:40')]));
 
-it('offers Punch out as the big button and counts the open pair', async () => {
-  await renderTimeClock([createOpenPunch(330)]);
-  expect(screen.getByTestId('due-punch')).toHaveAccessibleName('Punch out');
-  expect(screen.getByTestId('today-total')).toHaveTextContent(/^5 h 3\d min$/);
+  it('offers Punch out as the big button', () => {
+    expect(screen.getByTestId('due-punch')).toHaveAccessibleName('Punch out');
+  });
+
+  it("counts the whole pair in Saturday's total", () => {
+    expect(screen.getByTestId('today-total')).toHaveTextContent('5 h 30 min');
+  });
 });
 
 it('prompts on a punch out without a punch in', async () => {
@@ -42,28 +51,54 @@ it('reports a failed save and gives no success cue', async () => {
 });
 
 it('closes a stale pair at the time that the user enters', async () => {
-  const startTime = startOfHour(subDays(Date.now(), 2));
-  const punchIn = createPunch({ at: startTime.toISOString() });
-  const { getSession } = await renderTimeClock([punchIn]);
+  const { getSession } = await renderTimeClock([createLocalPunch('in', '2027-02-11T09:00')]);
   await pressControl('Enter time');
   await pressControl('One hour later');
   await pressControl('Five minutes earlier');
   await pressControl('Save punch out');
+  const { type, at } = createLocalPunch('out', '2027-02-11T17:55');
   expect(getSession().view.getPunches()).toContainEqual(
-    expect.objectContaining({
-      type: 'out',
-      at: addMinutes(startTime, 8 * 60 + 55).toISOString(),
-      isEnteredLater: true,
-    }),
+    expect.objectContaining({ type, at, isEnteredLater: true }),
   );
 });
 
 it("shows an earlier week's total", async () => {
-  const startMs = subWeeks(Date.now(), 1).getTime();
   await renderTimeClock([
-    createPunch({ at: new Date(startMs).toISOString() }),
-    createPunch({ id: 'punch-2', type: 'out', at: new Date(startMs + 95 * 60_000).toISOString() }),
+    createLocalPunch('in', '2027-02-06T09:00'),
+    createLocalPunch('out', '2027-02-06T10:35'),
   ]);
   await pressControl('Previous week');
   expect(screen.getByTestId('week-total')).toHaveTextContent('1 h 35 min');
+});
+
+it('saves the punch when the app enters the background during a slow location request', async () => {
+  const { services, getSession } = await renderTimeClock();
+  services.location.isSlow.set(true);
+  await pressControl('Punch in');
+  await act(async () => services.appState.set(false));
+  expect(getSession().view.getPunches()).toMatchObject([{ type: 'in', lat: null }]);
+});
+
+describe('on a phone with a wrong clock', () => {
+  it('reports a punch that a sync reveals to be in the future', async () => {
+    const { services } = await renderTimeClock();
+    await act(async () => services.network.set(false));
+    services.clock.advance(2 * HOUR_MS);
+    await pressControl('Punch in');
+
+    await act(async () => services.network.set(true));
+
+    expect(await screen.findByText(/In · Sat 13 Feb, 05:10/)).toBeOnTheScreen();
+  });
+
+  it('refuses a punch while the clock is earlier than the last sync', async () => {
+    const { services, getSession } = await renderTimeClock();
+    await act(async () => services.network.set(false));
+    services.clock.advance(-2 * HOUR_MS);
+
+    await pressControl('Punch in');
+
+    expect(getSession().view.getPunches()).toEqual([]);
+    expect(screen.getByText('This phone’s clock is wrong')).toBeOnTheScreen();
+  });
 });

@@ -14,6 +14,7 @@ import { SyncBanner } from '../../sync/components/SyncBanner';
 import { useRecords } from '../../sync/hooks';
 import { useSession } from '../../sync/SessionContext';
 import { useServerNow } from '../../sync/useServerNow';
+import { FuturePunchBanner } from './FuturePunchBanner';
 import { LatePunchSheet } from './LatePunchSheet';
 import { PunchCard } from './PunchCard';
 import { TodayPunches } from './TodayPunches';
@@ -39,6 +40,7 @@ export function TimeClockScreen(): ReactElement {
       banner={<SyncBanner />}
       onRefresh={() => session.syncNow()}
     >
+      <FuturePunchBanner nowMs={nowMs} />
       {openPair && isPairStale(openPair) && (
         <Banner
           tone="warning"

@@ -1,7 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDuePunchType, listPunchPairs, planPunch, type PunchType } from '../../domain/punches';
+import {
+  getDuePunchType,
+  isFutureTime,
+  listPunchPairs,
+  planPunch,
+  type PunchType,
+} from '../../domain/punches';
 import { useDialog } from '../../shared/hooks/useDialog';
 import { useSaveErrorToast } from '../../shared/hooks/useSaveErrorToast';
 import { useServices } from '../../shared/services/ServicesContext';
@@ -15,7 +21,7 @@ export type PunchPhase = 'idle' | 'saving' | 'cooldown';
 
 export function usePunch(): { phase: PunchPhase; submitPunch: (type: PunchType) => Promise<void> } {
   const { t } = useTranslation('timeClock');
-  const { location, cues } = useServices();
+  const { location, appState, cues } = useServices();
   const session = useSession();
   const { alert } = useDialog();
   const showSaveError = useSaveErrorToast();
@@ -37,10 +43,15 @@ export function usePunch(): { phase: PunchPhase; submitPunch: (type: PunchType) 
 
   async function submitPunch(type: PunchType): Promise<void> {
     const timeMs = session.getNowMs();
+    const { lastSyncAtMs } = session.status.getState();
+    // The clock was set back since that sync. Unlike a future punch, the timesheet could not flag this one.
+    if (lastSyncAtMs !== null && isFutureTime(lastSyncAtMs, timeMs)) {
+      return alert({ title: t('wrongClock.title'), message: t('wrongClock.message'), tone: 'danger' });
+    }
     if (type !== getDuePunchType(listPunchPairs(session.view, timeMs))) return showNotDue(type);
 
     setPhase('saving');
-    const coordinates = await findCoordinates(location);
+    const coordinates = await findCoordinates(location, appState);
     const result = await session
       .runAction((context) => planPunch(context, { type, timeMs, coordinates }))
       .catch(showSaveError);

@@ -9,6 +9,16 @@ export const timeClock = {
     in: { title: 'You are already punched in', message: 'Punch out first to start a new shift.' },
     out: { title: 'You are not punched in', message: 'Punch in first to start a shift.' },
   },
+  wrongClock: {
+    title: 'This phone’s clock is wrong',
+    message: 'The punch wasn’t saved. Set the date and time or connect to the internet, then punch again.',
+  },
+  futurePunches: {
+    title_one: 'A punch is dated in the future.',
+    title_other: '{{count, number}} punches are dated in the future.',
+    message:
+      'A phone’s clock was wrong, so the hours here can differ from your timesheet. Ask the office to correct it.',
+  },
   punches: {
     title: 'Today’s punches',
     emptyTitle: 'No punches today',

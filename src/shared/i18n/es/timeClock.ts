@@ -11,6 +11,16 @@ export const timeClock: Translation['timeClock'] = {
     in: { title: 'Ya fichaste la entrada', message: 'Ficha la salida antes de empezar otro turno.' },
     out: { title: 'No has fichado la entrada', message: 'Ficha la entrada para empezar un turno.' },
   },
+  wrongClock: {
+    title: 'El reloj de este teléfono está mal',
+    message: 'El fichaje no se guardó. Ajusta la fecha y la hora o conéctate a internet y vuelve a fichar.',
+  },
+  futurePunches: {
+    title_one: 'Un fichaje tiene fecha futura.',
+    title_other: '{{count, number}} fichajes tienen fecha futura.',
+    message:
+      'El reloj de un teléfono estaba mal y estas horas pueden no coincidir con tu hoja de horas. Pide a la oficina que lo corrija.',
+  },
   punches: {
     title: 'Fichajes de hoy',
     emptyTitle: 'Sin fichajes hoy',

@@ -11,6 +11,16 @@ export const timeClock: Translation['timeClock'] = {
     in: { title: 'Você já marcou a entrada', message: 'Marque a saída antes de começar outro turno.' },
     out: { title: 'Você não marcou a entrada', message: 'Marque a entrada para começar um turno.' },
   },
+  wrongClock: {
+    title: 'O relógio deste celular está errado',
+    message: 'A marcação não foi salva. Acerte a data e a hora ou conecte-se à internet e marque de novo.',
+  },
+  futurePunches: {
+    title_one: 'Uma marcação está com data futura.',
+    title_other: '{{count, number}} marcações estão com data futura.',
+    message:
+      'O relógio de um celular estava errado, e estas horas podem diferir da sua folha de ponto. Peça a correção ao escritório.',
+  },
   punches: {
     title: 'Marcações de hoje',
     emptyTitle: 'Nenhuma marcação hoje',
