@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { pressControl } from '../dev/testing/interactions';
+import { pressControl, typeText } from '../dev/testing/interactions';
 import { renderApp } from '../dev/testing/renderApp';
 
 const findSettingsTab = () => screen.findByRole('tab', { name: 'Settings' });
@@ -32,4 +32,18 @@ it('offers a retry when the stored account cannot be read', async () => {
   await screen.findByText(/couldn’t read its data/);
   await pressControl('Try again');
   expect(await findSettingsTab()).toBeOnTheScreen();
+});
+
+it("removes the user's toast at sign-out", async () => {
+  const { services, navigate } = await renderApp();
+  await navigate('RegisterItem', {});
+  typeText('Name', 'Haze machine');
+  typeText('Category', 'Effects');
+  typeText('Code', 'HAZE01');
+  await pressControl(/^Save$/);
+  await screen.findByText('Item registered');
+
+  await act(async () => services.app.getState().accounts?.signOut());
+
+  expect(screen.queryByText('Item registered')).toBeNull();
 });

@@ -7,9 +7,16 @@ import { UiProvider } from './shared/components/UiProvider';
 import { ServicesContext } from './shared/services/ServicesContext';
 import type { Services } from './shared/services/types';
 import { createAccountManager } from './sync/accountManager';
-import { AccountProvider } from './sync/AccountProvider';
+import { AccountProvider, useAccountState } from './sync/AccountProvider';
 
-/** The providers that outlive a sign-out. */
+/** Discards the toast, the dialog, the navigation state and the query cache when the user changes. */
+function UserScope({ children }: PropsWithChildren): ReactElement {
+  const accountState = useAccountState();
+  const userId = accountState.kind === 'signedIn' ? accountState.session.user.id : undefined;
+  return <UiProvider resetKey={userId}>{children}</UiProvider>;
+}
+
+/** The providers above `UserScope` outlive a sign-out. */
 export function AppProviders({
   services,
   children,
@@ -20,9 +27,9 @@ export function AppProviders({
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <AccountProvider accounts={accounts}>
-            <UiProvider>
-              <ReaderProvider>{children}</ReaderProvider>
-            </UiProvider>
+            <ReaderProvider>
+              <UserScope>{children}</UserScope>
+            </ReaderProvider>
           </AccountProvider>
         </ServicesContext>
       </SafeAreaProvider>

@@ -4,7 +4,6 @@ import { useMemo, useState, type PropsWithChildren, type ReactElement } from 're
 
 import { createNavigationTheme } from '../shared/theme/libraryThemes';
 import { useTheme } from '../shared/theme/useTheme';
-import { useAccountState } from '../sync/AccountProvider';
 
 function createQueryClient(): QueryClient {
   // An offline request fails at once instead of pausing, so that its screen can offer a retry.
@@ -16,7 +15,8 @@ function createQueryClient(): QueryClient {
   });
 }
 
-function UserScope({ children }: PropsWithChildren): ReactElement {
+/** Holds the navigation state and the query cache. */
+export function NavigationRoot({ children }: PropsWithChildren): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const [queryClient] = useState(createQueryClient);
@@ -27,11 +27,4 @@ function UserScope({ children }: PropsWithChildren): ReactElement {
       </NavigationContainer>
     </QueryClientProvider>
   );
-}
-
-/** Holds the navigation state and the query cache, and discards both when the user changes. */
-export function NavigationRoot({ children }: PropsWithChildren): ReactElement {
-  const accountState = useAccountState();
-  const userId = accountState.kind === 'signedIn' ? accountState.session.user.id : 'signedOut';
-  return <UserScope key={userId}>{children}</UserScope>;
 }
