@@ -1,6 +1,7 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { findItemByRead } from '../../domain/codes';
 import type { Item } from '../../domain/records';
 import { searchItems } from '../../domain/search';
 import { CardList } from '../../shared/components/CardList';
@@ -14,6 +15,7 @@ import { NoResultsState } from '../../shared/components/NoResultsState';
 import { Screen } from '../../shared/components/Screen';
 import { SearchField } from '../../shared/components/SearchField';
 import { useRecords } from '../../sync/hooks';
+import { useSession } from '../../sync/SessionContext';
 import { describeItem } from './describeItem';
 
 interface ItemPickerProps {
@@ -26,15 +28,16 @@ interface ItemPickerProps {
 /** A full screen that searches the catalogue. */
 export function ItemPicker({ title, onPick, onScan, onBack }: ItemPickerProps): ReactElement {
   const { t } = useTranslation('locate');
+  const session = useSession();
   const [typedQuery, setTypedQuery] = useState('');
   const query = useDeferredValue(typedQuery).trim();
   const items = useRecords((view) => searchItems(view, query), [query]);
   const sections = useMemo(() => [{ key: 'items', rows: items }], [items]);
 
   // A keyboard-mode barcode scanner types the code and then presses Enter.
-  function pickOnlyMatch(): void {
-    const [item, otherItem] = items;
-    if (item && !otherItem && query === typedQuery.trim()) onPick(item);
+  function pickItemByCode(code: string): void {
+    const item = findItemByRead(session.view, { code, method: 'manual' });
+    if (item) onPick(item);
   }
 
   const scanButton = (
@@ -57,7 +60,7 @@ export function ItemPicker({ title, onPick, onScan, onBack }: ItemPickerProps): 
           <SearchField
             value={typedQuery}
             onChangeText={setTypedQuery}
-            onSubmitEditing={pickOnlyMatch}
+            onSubmitEditing={(event) => pickItemByCode(event.nativeEvent.text)}
             placeholder={t('picker.searchPlaceholder')}
           />
         </Header>
