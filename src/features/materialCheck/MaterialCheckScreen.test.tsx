@@ -97,6 +97,31 @@ describe('Material check', () => {
     expect(await screen.findByTestId('line-checked-HAZE01')).toBeOnTheScreen();
   });
 
+  it('continues the scan after its unknown code is attached to an item', async () => {
+    const app = await renderCheck([MIXER]);
+    await app.scanCode('NEW-LABEL');
+    await pressControl('Attach to an item');
+    await pressControl('Choose an item');
+    await pressControl(/^Digital mixer/);
+
+    await pressControl('Replace label');
+
+    expect(await screen.findByTestId('line-checked-NEW-LABEL')).toBeOnTheScreen();
+  });
+
+  it('names the event and the stage while the camera is open', async () => {
+    await renderCheck([MIXER], 'load');
+
+    expect(screen.getByText('Harbour Jazz Night')).toBeOnTheScreen();
+    expect(screen.getByText('0/1 loaded')).toBeOnTheScreen();
+  });
+
+  it('lists a line that never left as Not dispatched on Return', async () => {
+    await renderCheck([MIXER], 'return');
+
+    expect(screen.getByTestId('line-pending-MIXER')).toHaveTextContent(/Not dispatched/);
+  });
+
   it('returns an unlisted item to its own job', async () => {
     const app = await renderCheck([MIXER, { id: 'cable', otherStage: 'loaded' }], 'return');
     await app.scanCode('CABLE');
@@ -117,6 +142,20 @@ describe('Material check', () => {
     await pressControl('Mark as picked');
 
     expect(await app.getPushedScans()).toMatchObject([{ itemId: 'mixer', method: 'manual' }]);
+  });
+
+  it('opens Case view for each of two cases that the camera reads together', async () => {
+    const app = await renderCheck([
+      { id: 'rack', isCase: true, stage: 'pending' },
+      { id: 'trunk', isCase: true, stage: 'pending' },
+      { ...MIXER, caseId: 'rack' },
+      { id: 'cable', caseId: 'trunk', stage: 'pending' },
+    ]);
+    await act(async () => ['RACK', 'TRUNK'].forEach((code) => app.services.camera.presentCode(code)));
+
+    await pressControl('Check all contents');
+
+    expect(screen.getByTestId('case-row-MIXER')).toBeOnTheScreen();
   });
 
   it("lists a case's skipped children in the toast", async () => {

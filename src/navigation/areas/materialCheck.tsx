@@ -7,6 +7,7 @@ export const materialCheckScreens = (
   <Stack.Group>
     <Stack.Screen name="MaterialCheck" component={MaterialCheckScreen} />
     <Stack.Screen name="MissingItems" component={MissingItemsScreen} />
-    <Stack.Screen name="CaseView" component={CaseViewScreen} />
+    {/* The camera can read two cases at once, and each gets its own screen. */}
+    <Stack.Screen name="CaseView" component={CaseViewScreen} getId={({ params }) => params.caseId} />
   </Stack.Group>
 );
