@@ -24,7 +24,7 @@ function scaleText(textScale: number): void {
   const texts = document.querySelectorAll<HTMLElement>(
     ':is([dir], [dir] span, input, textarea):not([data-scaled])',
   );
-  for (const element of texts) {
+  for (const element of Array.from(texts)) {
     const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
     if (!fontFamily.includes('Inter') || element.closest('[aria-hidden="true"]')) continue;
     element.dataset.scaled = 'true';
