@@ -44,7 +44,11 @@ EngineDep = Annotated[Engine, Depends(get_engine)]
 
 
 def open_session(engine: EngineDep) -> Iterator[Session]:
-    """Yield a session that rolls back unless the route commits it."""
+    """Yield a session that the route commits before it returns. An exception rolls it back.
+
+    FastAPI serialises the response in another thread before it closes the session. A connection
+    held until then deadlocks once every thread waits for a connection.
+    """
     with Session(engine, expire_on_commit=False) as session:
         yield session
 

@@ -1,9 +1,9 @@
 from typing import Literal
 
 from fastapi import APIRouter
-from sqlmodel import select
+from sqlmodel import Session, select
 
-from roadcase.database import SessionDep
+from roadcase.database import EngineDep
 from roadcase.wire import WireModel
 
 router = APIRouter(tags=["health"])
@@ -14,7 +14,8 @@ class HealthResponse(WireModel):
 
 
 @router.get("/health")
-def check_health(session: SessionDep) -> HealthResponse:
+def check_health(engine: EngineDep) -> HealthResponse:
     """Succeeds when the database answers."""
-    session.exec(select(1))
+    with Session(engine) as session, session.begin():
+        session.exec(select(1))
     return HealthResponse(status="ok")

@@ -53,3 +53,5 @@ TimestampInput = Annotated[
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 TrimmedText = Annotated[str, StringConstraints(strip_whitespace=True)]
+# Two UUIDs and a colon. Pydantic refuses a lone surrogate only in a constrained string.
+CompositeId = Annotated[str, StringConstraints(max_length=73)]

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from roadcase.enums import EventStatus, LineStage
-from roadcase.wire import Timestamp, TimestampInput, WireModel
+from roadcase.wire import CompositeId, Timestamp, TimestampInput, WireModel
 
 
 class Event(WireModel):
@@ -34,7 +34,7 @@ class PickLine(WireModel):
 class PickLineInput(WireModel):
     """A line that a phone adds to an event, or swaps in for the line of `replacesItemId`."""
 
-    id: str
+    id: CompositeId
     event_id: UUID
     item_id: UUID
     stage: LineStage

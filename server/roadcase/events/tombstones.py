@@ -48,6 +48,8 @@ def restore_events(write: CompanyWrite, event_ids: Collection[UUID]) -> None:
 
     Phones dropped their lines and attendance, so these are stamped too.
     """
+    if not event_ids:
+        return
     write.execute_sql(
         """
         WITH restored AS (

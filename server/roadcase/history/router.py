@@ -2,9 +2,10 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Path, Query
+from sqlmodel import Session
 
 from roadcase.auth.dependencies import CurrentUser
-from roadcase.database import SessionDep
+from roadcase.database import EngineDep
 from roadcase.errors import describe_errors
 from roadcase.history.schemas import HistoryPage
 from roadcase.history.service import read_history_page
@@ -18,8 +19,9 @@ CURSOR_PATTERN = r"^[a-z_]{1,20}\.[0-9a-f-]{36}$"
 def get_item_history(
     item_id: Annotated[UUID, Path(alias="id")],
     user: CurrentUser,
-    session: SessionDep,
+    engine: EngineDep,
     cursor: Annotated[str | None, Query(pattern=CURSOR_PATTERN)] = None,
 ) -> HistoryPage:
     """Lists an item's scans, incidents, maintenance and label changes, newest first."""
-    return read_history_page(session, user.company_id, item_id, cursor)
+    with Session(engine) as session, session.begin():
+        return read_history_page(session, user.company_id, item_id, cursor)

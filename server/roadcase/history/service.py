@@ -47,7 +47,8 @@ SELECT_PAGE = text("""
         incidents.category, incidents.description, orders.result, codes.code_type, codes.code
     FROM page
     LEFT JOIN users ON users.id = page.user_id
-    LEFT JOIN scan_events AS scans ON page.kind = 'scan' AND scans.id = page.id
+    LEFT JOIN scan_events AS scans
+        ON page.kind = 'scan' AND scans.id = page.id AND scans.company_id = :company_id
     LEFT JOIN incidents ON page.kind = 'incident' AND incidents.id = page.id
     LEFT JOIN maintenance_orders AS orders ON page.kind = 'order_closed' AND orders.id = page.id
     LEFT JOIN item_codes AS codes ON page.kind = 'label' AND codes.id = page.id
@@ -66,6 +67,7 @@ def read_history_page(
         raise ApiError(404, "unknown_item", f"Item {item_id} does not exist.")
     parameters = {
         "item_id": item.merged_into_id or item.id,
+        "company_id": company_id,
         "cursor": cursor,
         "row_count": PAGE_SIZE + 1,
     }

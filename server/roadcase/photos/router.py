@@ -2,9 +2,10 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, File, Path, Response
+from sqlmodel import Session
 
 from roadcase.auth.dependencies import CurrentUser
-from roadcase.database import SessionDep
+from roadcase.database import EngineDep
 from roadcase.errors import describe_errors
 from roadcase.photos.schemas import PhotoResponse, PhotoUpload
 from roadcase.photos.service import find_photo_path, store_photo
@@ -21,11 +22,12 @@ CACHE_HEADERS = {"Cache-Control": "private, max-age=31536000, immutable"}
 def upload_photo(
     upload: Annotated[PhotoUpload, File()],
     user: CurrentUser,
-    session: SessionDep,
+    engine: EngineDep,
     settings: SettingsDep,
 ) -> PhotoResponse:
     """Stores one photo of an accepted incident, without its metadata. Safe to repeat."""
-    store_photo(session, settings.photo_directory, user, upload)
+    with Session(engine) as session:
+        store_photo(session, settings.photo_directory, user, upload)
     return PhotoResponse(id=upload.id, uri=f"{router.prefix}/{upload.id}")
 
 
@@ -33,8 +35,9 @@ def upload_photo(
 def download_photo(
     photo_id: Annotated[UUID, Path(alias="id")],
     user: CurrentUser,
-    session: SessionDep,
+    engine: EngineDep,
     settings: SettingsDep,
 ) -> Response:
-    path = find_photo_path(session, settings.photo_directory, user.company_id, photo_id)
+    with Session(engine) as session, session.begin():
+        path = find_photo_path(session, settings.photo_directory, user.company_id, photo_id)
     return Response(path.read_bytes(), media_type=JPEG_MEDIA_TYPE, headers=CACHE_HEADERS)

@@ -17,15 +17,19 @@ from roadcase.scans.schemas import (
 )
 from roadcase.versioning import CompanyWrite, encode_rows
 
+# Returns those of :event_ids that are cancelled or archived, which saves most pushes a statement.
 INSERT_SCANS = """
-    INSERT INTO scan_events (
-        id, company_id, item_id, event_id, movement_id, stage, method, at, user_id, device_id,
-        operation_id
+    WITH inserted AS (
+        INSERT INTO scan_events (
+            id, company_id, item_id, event_id, movement_id, stage, method, at, user_id, device_id,
+            operation_id
+        )
+        SELECT id, :company_id, item_id, event_id, movement_id, stage, method, least(at, :now),
+            :user_id, :device_id, :operation_id
+        FROM json_populate_recordset(NULL::scan_events, :rows)
+        ON CONFLICT (id, company_id) DO NOTHING
     )
-    SELECT id, :company_id, item_id, event_id, movement_id, stage, method, least(at, :now),
-        :user_id, :device_id, :operation_id
-    FROM json_populate_recordset(NULL::scan_events, :rows)
-    ON CONFLICT (id, company_id) DO NOTHING
+    SELECT id FROM events WHERE id = ANY(:event_ids) AND (is_cancelled OR is_archived)
 """
 
 REVERSE_SCANS = """
@@ -80,16 +84,15 @@ def record_scans(
     scans: Sequence[ScanEventInput],
 ) -> None:
     """Store `scans` whatever the current stage or status, since each one physically happened."""
-    write.execute_sql(
+    removed_event_ids = write.execute_sql(
         INSERT_SCANS,
         rows=encode_rows(scans),
         user_id=user.id,
         device_id=device_id,
         operation_id=operation_id,
-    )
-    restore_events(
-        write, {scan.event_id for scan in scans if scan.event_id and scan.stage in EVENT_STAGES}
-    )
+        event_ids=list({scan.event_id for scan in scans if scan.stage in EVENT_STAGES}),
+    ).scalars()
+    restore_events(write, removed_event_ids.all())
     derive_scanned_state(write, scans)
 
 

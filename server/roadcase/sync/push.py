@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from psycopg.errors import ForeignKeyViolation, UniqueViolation
-from sqlalchemy.exc import DataError, IntegrityError
+from sqlalchemy.exc import DataError, DBAPIError, IntegrityError
 from sqlmodel import Session
 
 from roadcase.auth.tokens import Caller
@@ -45,7 +45,9 @@ def register_operations(
     return {row.id: Outcome(row.rejection_reason, row.stale_line_ids) for row in rows}
 
 
-def get_rejection_reason(error: IntegrityError | DataError) -> RejectionReason:
+def get_rejection_reason(error: OperationRejectedError | DBAPIError) -> RejectionReason:
+    if isinstance(error, OperationRejectedError):
+        return error.reason
     match error.orig:
         case ForeignKeyViolation():
             return RejectionReason.UNKNOWN_REFERENCE
@@ -58,12 +60,13 @@ def get_rejection_reason(error: IntegrityError | DataError) -> RejectionReason:
 def apply_in_savepoint(
     write: CompanyWrite, user: Caller, device_id: str, operation: Operation
 ) -> Outcome:
+    connection = write.session.connection()
+    # The commit releases the savepoints, which `begin_nested` does in one more round trip each.
+    connection.exec_driver_sql("SAVEPOINT operation")
     try:
-        with write.session.connection().begin_nested():
-            return Outcome(stale_line_ids=apply_operation(write, user, device_id, operation))
-    except OperationRejectedError as error:
-        return Outcome(error.reason)
-    except (IntegrityError, DataError) as error:
+        return Outcome(stale_line_ids=apply_operation(write, user, device_id, operation))
+    except (OperationRejectedError, IntegrityError, DataError) as error:
+        connection.exec_driver_sql("ROLLBACK TO SAVEPOINT operation")
         return Outcome(get_rejection_reason(error))
 
 

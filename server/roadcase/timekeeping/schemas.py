@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from roadcase.enums import AttendanceStatus, PunchType, Role
-from roadcase.wire import Latitude, Longitude, Timestamp, TimestampInput, WireModel
+from roadcase.wire import CompositeId, Latitude, Longitude, Timestamp, TimestampInput, WireModel
 
 
 class CrewMember(WireModel):
@@ -21,7 +21,7 @@ class Attendance(WireModel):
 
 
 class AttendanceInput(WireModel):
-    id: str
+    id: CompositeId
     event_id: UUID
     user_id: UUID
     status: AttendanceStatus

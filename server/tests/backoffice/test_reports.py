@@ -54,3 +54,17 @@ def test_missing_items_of_a_running_event_are_those_still_out(office, company, p
     phone.push_records(scanEvents=[build_scan(items[0], "load", event)])
 
     assert [row["code"] for row in office.export_rows("missing-items", "--event", "E1")] == ["OUT"]
+
+
+def test_found_item_of_cancelled_event_is_not_missing(office, company, phone):
+    item = company.add_item()
+    past_start = datetime.now(UTC) - timedelta(days=3)
+    event = company.add_event([item], reference="E1", start_at=past_start)
+    phone.push_records(
+        scanEvents=[build_scan(item, "load", event)], incidents=[build_incident(item, "loss")]
+    )
+    office.run("event", "cancel", "E1")
+
+    phone.push_records(scanEvents=[build_scan(item, "found")])
+
+    assert office.export_rows("missing-items") == []

@@ -13,6 +13,8 @@ from roadcase.wire import MAX_CODE_LENGTH, MAX_NAME_LENGTH
 from tests.sync.phone import Phone
 from tests.sync.records import build_incident, build_item, build_punch, build_record
 
+# Over the 40 worker threads plus the pool of connections.
+BURST_SIZE = 120
 CHUNK_BYTES = 4096
 OVERSIZED_BODY_BYTES = 1024**3
 MULTIPART_PREAMBLE = b'--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n'
@@ -67,6 +69,18 @@ def test_chunked_body_is_refused_at_limit(client, phone, path, max_bytes):
     assert read_bytes <= max_bytes + CHUNK_BYTES
 
 
+@pytest.mark.parametrize("path", ["/health", "/items/{item_id}/history"])
+def test_more_requests_than_threads_do_not_deadlock_on_connections(client, phone, company, path):
+    url = f"http://testserver{path.format(item_id=company.add_item().id)}"
+
+    async def send_requests():
+        transport = httpx2.ASGITransport(client.app)
+        async with httpx2.AsyncClient(transport=transport, headers=phone.headers) as async_client:
+            return await asyncio.gather(*(async_client.get(url) for _ in range(BURST_SIZE)))
+
+    assert {response.status_code for response in asyncio.run(send_requests())} == {200}
+
+
 def test_push_of_maximum_record_count_fits_body_limit(phone):
     punches = [build_punch(lat=-51.123456789, lng=-122.123456789) for _ in range(MAX_RECORD_COUNT)]
 
@@ -108,6 +122,14 @@ def test_validation_stops_at_first_invalid_list_entry(records):
 )
 def test_oversized_text_rejects_its_operation(phone, records):
     assert phone.push_rejected_records(**records) == "invalid_record"
+
+
+def test_text_limits_count_code_points(phone):
+    item = build_item(name="\N{GUITAR}" * MAX_NAME_LENGTH, qrCode="\N{GUITAR}" * MAX_CODE_LENGTH)
+
+    phone.push_records(items=[item])
+
+    assert phone.pull_record("items", item["id"])["name"] == item["name"]
 
 
 @pytest.mark.parametrize(

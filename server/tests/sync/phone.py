@@ -1,3 +1,5 @@
+import json
+
 from tests.sync.records import build_record, get_id
 
 
@@ -12,7 +14,9 @@ class Phone:
 
     def post_operations(self, *operations, **fields):
         body = {"userId": str(self.user.id), "deviceId": "device-1", "operations": operations}
-        return self.client.post("/sync/push", json=body | fields, headers=self.headers)
+        # json.dumps escapes a lone surrogate, as the app does. httpx refuses to encode one.
+        headers = self.headers | {"Content-Type": "application/json"}
+        return self.client.post("/sync/push", content=json.dumps(body | fields), headers=headers)
 
     def push_operations(self, *operations):
         return self.post_operations(*operations).raise_for_status().json()["results"]

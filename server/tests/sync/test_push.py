@@ -11,6 +11,7 @@ from tests.sync.phone import Phone
 from tests.sync.records import (
     build_incident,
     build_item,
+    build_line,
     build_movement,
     build_order,
     build_punch,
@@ -90,7 +91,7 @@ def test_rejected_operation_stores_none_of_its_records(phone, item, event, list_
         {"incidents": [build_incident(description="  too short ")]},
         {"incidents": [build_incident(description="A NUL \x00 in the text")]},
         {"incidents": [build_incident(photoIds=[str(uuid4())] * 6)]},
-        {"items": [build_item(name="x" * 201)]},
+        {"incidents": [build_incident(description="A lone \ud83d surrogate")]},
         {"items": [build_item(nfcUid="::")]},
         {"movements": [build_movement([uuid4()], destination=" ")]},
         {"maintenanceOrders": [build_order(uuid4(), result="repaired")]},
@@ -101,6 +102,16 @@ def test_rejected_operation_stores_none_of_its_records(phone, item, event, list_
 )
 def test_invalid_operation_does_not_block_following_operation(phone, records):
     results = phone.push_operations(build_record(**records), build_record(punches=[build_punch()]))
+
+    assert [result["reason"] for result in results] == ["invalid_record", None]
+
+
+def test_lone_surrogate_in_line_id_does_not_block_following_operation(phone, item, event):
+    line = build_line(event, item) | {"id": "\ud83d"}
+
+    results = phone.push_operations(
+        build_record(pickLines=[line]), build_record(punches=[build_punch()])
+    )
 
     assert [result["reason"] for result in results] == ["invalid_record", None]
 

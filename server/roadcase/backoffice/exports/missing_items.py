@@ -13,18 +13,19 @@ SELECT_MISSING_ITEMS = text("""
     WITH unreturned AS MATERIALIZED (
         SELECT item_id, events.id AS event_id, events.reference, events.name AS job,
                (events.end_at AT TIME ZONE :time_zone)::date AS due,
-               events.end_at <= :now OR events.status = 'done' AS is_overdue
+               events.end_at <= :now OR events.status = 'done' AS is_overdue,
+               is_archived OR is_cancelled AS is_job_removed
         FROM pick_lines JOIN events ON events.id = event_id
         WHERE events.company_id = :company_id AND stage = 'loaded' AND NOT is_removed
         UNION ALL
         SELECT item_id, NULL, NULL, coalesce(nullif(destination, ''), reason),
-               expected_return, expected_return < :today
+               expected_return, expected_return < :today, false
         FROM movement_items JOIN movements ON movements.id = movement_id
         WHERE movements.company_id = :company_id AND returned_at IS NULL
     ), candidates AS (
         SELECT * FROM unreturned
         UNION ALL
-        SELECT id, NULL, NULL, NULL, NULL, true FROM items
+        SELECT id, NULL, NULL, NULL, NULL, true, false FROM items
         WHERE company_id = :company_id AND status = 'lost' AND merged_into_id IS NULL
           AND id NOT IN (SELECT item_id FROM unreturned)
     )
@@ -41,7 +42,8 @@ SELECT_MISSING_ITEMS = text("""
         WHERE scan_events.item_id = items.id AND reversal_id IS NULL
         ORDER BY at DESC LIMIT 1
     ) AS last_scan ON true
-    WHERE items.status <> 'written_off'
+    -- An event is removed only with nothing out, so its item was lost and has been found since.
+    WHERE items.status <> 'written_off' AND (items.status = 'lost' OR NOT is_job_removed)
       AND CASE WHEN CAST(:event_id AS uuid) IS NULL THEN is_overdue OR items.status = 'lost'
                ELSE event_id = :event_id END
     ORDER BY due, job, items.name, code
