@@ -187,6 +187,24 @@ describe('photos', () => {
     expect([...api.photos.keys()]).toEqual(photoIds);
   });
 
+  it('keeps the incident in the outbox until its photo is in the photo queue', async () => {
+    const api = createTestApi();
+    const phone = await startPhone(api);
+    const { setMany } = phone.store;
+    const failingWrite = jest.spyOn(phone.store, 'setMany').mockImplementation(async (entries) => {
+      if (Object.keys(entries).some((key) => key.startsWith('photo:'))) throw new Error('The disk is full.');
+      await setMany(entries);
+    });
+    const photoIds = await phone.reportIncident(1);
+    await settleWork();
+    failingWrite.mockRestore();
+
+    await phone.restart();
+    await phone.session.uploadAll();
+
+    expect([...api.photos.keys()]).toEqual(photoIds);
+  });
+
   it('uploads the second photo although the first failed', async () => {
     const api = createTestApi();
     const phone = await startPhone(api);
