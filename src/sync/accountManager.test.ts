@@ -245,6 +245,22 @@ describe('sign-out on a shared phone', () => {
     expect(await pendingCount).toBe(1);
   });
 
+  it("keeps the next user signed in when the previous user's sign-in response arrives late", async () => {
+    const app = await launchApp();
+    await app.signIn();
+    const { httpAdapter } = app.server;
+    const releaseResponse = holdResponses(app.server, '/auth/login');
+    const lateSignIn = Promise.allSettled([app.accounts.signInWithPassword(ANA.email, PASSWORD)]);
+    await app.accounts.signOut();
+    app.server.httpAdapter = httpAdapter;
+    await app.signIn(TOM);
+
+    releaseResponse();
+    await lateSignIn;
+
+    expect(app.getSession().user.id).toBe(TOM.id);
+  });
+
   it('shows whose uploads are waiting, also after a restart', async () => {
     const app = await signOutWithPendingScan();
     await app.accounts.stop();

@@ -40,6 +40,7 @@ export function createAccountManager(services: SyncServices): AccountManager {
   const deviceAccounts = openDeviceAccounts(services);
   // Transitions run one at a time, so that two sessions never share a database.
   const enqueue = createTaskQueue();
+  let signOutCount = 0;
 
   const setState = (nextState: AccountState): void => state.setState(nextState, true);
 
@@ -67,8 +68,14 @@ export function createAccountManager(services: SyncServices): AccountManager {
     setState(await loadState().catch((error: unknown) => ({ kind: 'restoreFailed', error })));
   }
 
-  function applyCredentials(credentials: SessionResponse): Promise<void> {
+  /** Rejects a response that a sign-out preceded, because the phone can have another user by then. */
+  async function applyCredentials(request: Promise<SessionResponse>): Promise<void> {
+    const initialSignOutCount = signOutCount;
+    const credentials = await request;
     return enqueue(async () => {
+      if (signOutCount !== initialSignOutCount) {
+        throw new Error(`The credentials of userId=${credentials.user.id} arrived after a sign-out.`);
+      }
       const session = findSession();
       const isSameUser = session?.user.id === credentials.user.id;
       // The old token may be revoked already, so the session gets the new one even if the save fails.
@@ -81,10 +88,10 @@ export function createAccountManager(services: SyncServices): AccountManager {
   return {
     state,
     restore: () => enqueue(() => (findSession() ? undefined : reloadState())),
-    signInWithPassword: async (email, password) => applyCredentials(await signInApi.logIn(email, password)),
+    signInWithPassword: (email, password) => applyCredentials(signInApi.logIn(email, password)),
     requestCode: (email, language) => signInApi.requestCode(email, language),
-    signInWithCode: async (email, code) => applyCredentials(await signInApi.verifyCode(email, code)),
-    changePassword: async (change) => applyCredentials(await getSession().changePassword(change)),
+    signInWithCode: (email, code) => applyCredentials(signInApi.verifyCode(email, code)),
+    changePassword: async (change) => applyCredentials(getSession().changePassword(change)),
     async prepareSignOut() {
       const session = getSession();
       const getPendingCount = (): number => session.status.getState().pendingUploadCount;
@@ -94,6 +101,7 @@ export function createAccountManager(services: SyncServices): AccountManager {
     signOut: () =>
       enqueue(async () => {
         await deviceAccounts.removeCredentials();
+        signOutCount += 1;
         await reloadState();
       }),
     stop: () =>
