@@ -3,6 +3,8 @@ import { expectServerValues, pushDispatch } from './support/equipment';
 import { expect, test } from './support/fixtures';
 import { pairReader, sweepTags } from './support/reader';
 
+const TAGS = [1, 2].map((index) => ({ epc: createEpc(index), rssiDbm: -45 }));
+
 test.describe('with gear in stock', () => {
   test.use({
     companySpec: {
@@ -68,15 +70,26 @@ test.describe('with gear in stock', () => {
     await phone.getField('Reason').fill('Demo');
     await phone.getButton('Scan items').click();
     await phone.getButton('Sweep').click();
-    await sweepTags(
-      phone,
-      [1, 2].map((index) => ({ epc: createEpc(index), rssiDbm: -45 })),
-    );
+    await sweepTags(phone, TAGS);
     await phone.getButton('Confirm 2 items').click();
     await phone.getButton('Done').click();
     await phone.getButton('Save dispatch').click();
 
     await expectServerValues(company, 'scanEvents', 'method', ['rfid_sweep', 'rfid_sweep']);
+  });
+
+  test('a sweep returns only the items of the dispatch', async ({ phone, company }) => {
+    const movementId = await pushDispatch(company, phone, { destination: 'Studio B', itemKeys: ['mixer'] });
+    await pairReader(phone);
+    await phone.navigate('DispatchDetail', { movementId });
+    await phone.getButton('Return').click();
+    await phone.getButton('Sweep').click();
+    await sweepTags(phone, TAGS);
+    await expect(phone.getButton('Not on this dispatch: 1')).toBeVisible();
+    await phone.getButton('Confirm 1 item').click();
+
+    await expect(phone.getText('Everything is back.')).toBeVisible();
+    await expectServerValues(company, 'scanEvents', 'stage', ['adhoc_out', 'adhoc_in']);
   });
 
   test('Return refuses an item that is not on the dispatch', async ({ phone, company }) => {

@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 import { createEpc, createTags } from '../dev/simulatedReader/tags';
+import { saveRegistration } from './support/equipment';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
 import {
@@ -58,6 +59,23 @@ test.describe('20 pending lines', () => {
     expect((await company.getRecords('scanEvents')).map(({ method }) => method)).toEqual(
       Array(20).fill('rfid_sweep'),
     );
+  });
+
+  test('registering an unknown tag keeps the preview and moves the tag to its new group', async ({
+    phone,
+    company,
+  }) => {
+    await openSweep(phone, company);
+    await sweepTags(phone, [...createTags(2), { epc: createEpc(99), rssiDbm: -50 }]);
+    await phone.getButton('Unknown: 1').click();
+    await phone.getButton(/^Register/).click();
+    await saveRegistration(phone, 'Haze machine', 'Effects');
+
+    await expect(phone.getButton('Not in this event: 1')).toBeVisible();
+    await expect(phone.getButton('Confirm 2 items')).toBeVisible();
+    await expect
+      .poll(() => company.getRecords('items'))
+      .toContainEqual(expect.objectContaining({ name: 'Haze machine', rfidEpc: createEpc(99) }));
   });
 
   test('Sweep more adds tags and keeps an unticked row, and Undo reverses Confirm', async ({
