@@ -32,7 +32,7 @@ export function NewDispatchScreen({ navigation }: RootScreenProps<'NewDispatch'>
   const goBack = (): void => navigation.goBack();
   const { scannerProps, checkByHand } = useScanCheck(DRAFT_TARGET);
   const { scanFeedback } = scannerProps;
-  const formState = useDispatchForm(scanFeedback.showFeedback, goBack);
+  const formState = useDispatchForm(scanFeedback, goBack);
   const { form, errors } = formState;
   const items = useRecords((view) => listDraftItems(view, form.entries), [form.entries]);
   const scanner = useScannerToggle(scanFeedback);

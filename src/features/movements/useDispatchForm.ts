@@ -6,7 +6,7 @@ import { planSaveDispatch, validateDispatchForm, type DispatchForm } from '../..
 import { findOpenJobs, getJobName } from '../../domain/jobs';
 import { joinLines } from '../../scanner/check/checkText';
 import { DISPATCH_DRAFT } from '../../scanner/check/dispatchDraft';
-import type { ScanFeedback } from '../../scanner/input/useScanFeedback';
+import type { ScanFeedbackState } from '../../scanner/input/useScanFeedback';
 import { useDialog } from '../../shared/hooks/useDialog';
 import { useSaveErrorToast } from '../../shared/hooks/useSaveErrorToast';
 import { useToast } from '../../shared/hooks/useToast';
@@ -29,7 +29,7 @@ export interface DispatchFormState {
 
 /** The stored draft is the form's state, so every keystroke and scan survives a crash. */
 export function useDispatchForm(
-  showFeedback: (feedback: ScanFeedback) => void,
+  { showFeedback, clearFeedback }: ScanFeedbackState,
   onFinished: () => void,
 ): DispatchFormState {
   const { t } = useTranslation(['movements', 'check', 'common']);
@@ -47,6 +47,12 @@ export function useDispatchForm(
     (view) => describeDispatchErrors(t, areErrorsShown ? validateDispatchForm(view, form, nowMs) : {}),
     [t, areErrorsShown, details, entries, nowMs],
   );
+
+  function updateDetails(changes: Partial<DraftDetails>): void {
+    // From the first edit on, the errors beside the fields replace the refusal's summary.
+    clearFeedback();
+    void setDetails({ ...details, ...changes }).catch(showSaveError);
+  }
 
   async function saveDispatch(): Promise<void> {
     const previousJobs = entries.flatMap(({ itemId }) => findOpenJobs(session.view, itemId));
@@ -93,7 +99,7 @@ export function useDispatchForm(
     form,
     today: toDateKey(nowMs),
     errors,
-    updateDetails: (changes) => void setDetails({ ...details, ...changes }).catch(showSaveError),
+    updateDetails,
     saveDispatch,
     discardDraft,
   };
