@@ -13,6 +13,7 @@ import { FeedbackToast } from './FeedbackToast';
 import { ModePanel } from './ModePanel';
 import { ScanControls } from './ScanControls';
 import type { ScanMode } from './scanMode';
+import { ScannerCameraContext } from './ScannerCameraContext';
 import { useStyles } from './ScannerLayout.styles';
 import { TypeCodeButton } from './TypeCodeButton';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
@@ -99,7 +100,9 @@ export function ScannerLayout(props: ScannerLayoutProps): ReactElement {
 
       {isContentVisible && (
         <View style={styles.content}>
-          {props.children}
+          <ScannerCameraContext value={{ isOpen: isCameraOpen, openCamera: () => inputs.setMode('camera') }}>
+            {props.children}
+          </ScannerCameraContext>
           {!isCameraOpen && toast}
         </View>
       )}

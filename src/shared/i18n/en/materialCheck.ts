@@ -10,7 +10,10 @@ export const materialCheck = {
   search: { placeholder: 'Search this list', close: 'Close search' },
   empty: {
     title: 'No equipment listed',
-    message: 'The office hasn’t added a list for this event yet. Pull down to check again.',
+    message: 'The office hasn’t added a list for this event yet.',
+    leadMessage: 'To build the list, scan each item and choose “Add anyway”.',
+    scanItems: 'Scan items',
+    checkAgain: 'Check again',
   },
   complete: {
     pick: 'Everything is picked',

@@ -12,7 +12,10 @@ export const materialCheck: Translation['materialCheck'] = {
   search: { placeholder: 'Buscar en la lista', close: 'Cerrar búsqueda' },
   empty: {
     title: 'Sin lista de equipos',
-    message: 'La oficina aún no añade la lista de este evento. Desliza hacia abajo para actualizar.',
+    message: 'La oficina aún no añade la lista de este evento.',
+    leadMessage: 'Para crear la lista, lee cada artículo y elige “Añadir igualmente”.',
+    scanItems: 'Leer artículos',
+    checkAgain: 'Actualizar',
   },
   complete: {
     pick: 'Todo está preparado',

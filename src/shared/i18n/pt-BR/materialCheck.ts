@@ -12,7 +12,10 @@ export const materialCheck: Translation['materialCheck'] = {
   search: { placeholder: 'Buscar na lista', close: 'Fechar busca' },
   empty: {
     title: 'Sem lista de equipamentos',
-    message: 'O escritório ainda não incluiu a lista deste evento. Puxe para baixo para atualizar.',
+    message: 'O escritório ainda não incluiu a lista deste evento.',
+    leadMessage: 'Para montar a lista, leia cada item e escolha “Adicionar assim mesmo”.',
+    scanItems: 'Ler itens',
+    checkAgain: 'Atualizar',
   },
   complete: {
     pick: 'Tudo separado',

@@ -1,0 +1,10 @@
+import { createContext } from 'react';
+
+/** Lets the content of a `ScannerLayout` open its camera, and adapt to the height that the camera takes. */
+export interface ScannerCamera {
+  isOpen: boolean;
+  openCamera: () => void;
+}
+
+export const ScannerCameraContext = createContext<ScannerCamera | null>(null);
+ScannerCameraContext.displayName = 'ScannerCameraContext';
