@@ -34,7 +34,7 @@ it.each([
   ['2027-03-13T09:14', '09:14'],
   ['2027-03-12T23:50', 'yesterday, 23:50'],
   ['2027-03-11T09:14', 'Thu 11 Mar, 09:14'],
-  ['2026-03-11T09:14', 'Wednesday 11 March 2026'],
+  ['2026-03-11T09:14', '11 Mar 2026'],
 ])('formats %s relative to now', (time, expected) => {
   expect(format.formatRecent(time, Date.parse(SATURDAY_EVENING))).toBe(expected);
 });

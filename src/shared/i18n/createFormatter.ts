@@ -25,7 +25,7 @@ export interface Formatter {
   formatDateTimeRange: (start: DateValue, end: DateValue) => string;
   /** `19:00 – 02:00 Sun`. A time that is not on `day`, by default the start's day, names its weekday. */
   formatTimeRange: (start: DateValue, end: DateValue, day?: DateValue) => string;
-  /** `just now`, `09:14`, `yesterday, 09:14`, `Thu 11 Mar, 09:14` or, in another year, the full date. */
+  /** `just now`, `09:14`, `yesterday, 09:14`, `Thu 11 Mar, 09:14` or, in another year, `11 Mar 2026`. */
   formatRecent: (value: DateValue, nowMs: number) => string;
   /** `6 h 42 min`, rounded down to the minute. */
   formatDuration: (durationMs: number) => string;
@@ -49,6 +49,7 @@ export function createFormatter({ language, t }: i18n, uses24HourClock: boolean)
   const formatTime = createDateFormat(uses24HourClock ? 'HH:mm' : 'h:mm a');
   const formatDate = createDateFormat(t('datePatterns.date'));
   const formatFullDate = createDateFormat(t('datePatterns.fullDate'));
+  const formatDateWithYear = createDateFormat(t('datePatterns.dateWithYear'));
   const formatWeekday = createDateFormat(t('datePatterns.weekday'));
   const formatDateTime = (value: DateValue): string => `${formatDate(value)}, ${formatTime(value)}`;
 
@@ -71,7 +72,7 @@ export function createFormatter({ language, t }: i18n, uses24HourClock: boolean)
     const dayCount = differenceInCalendarDays(nowMs, date);
     if (dayCount === 0) return formatTime(date);
     if (dayCount === 1) return t('time.yesterdayAt', { time: formatTime(date) });
-    return isSameYear(date, nowMs) ? formatDateTime(date) : formatFullDate(date);
+    return isSameYear(date, nowMs) ? formatDateTime(date) : formatDateWithYear(date);
   }
 
   function formatDuration(durationMs: number): string {

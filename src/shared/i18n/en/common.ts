@@ -65,6 +65,7 @@ export const common = {
   /** date-fns patterns. */
   datePatterns: {
     date: 'EEE d MMM',
+    dateWithYear: 'd MMM yyyy',
     fullDate: 'EEEE d MMMM yyyy',
     day: 'EEEE d',
     month: 'LLLL yyyy',

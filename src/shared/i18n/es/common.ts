@@ -66,6 +66,7 @@ export const common: Translation['common'] = {
   },
   datePatterns: {
     date: 'EEE d MMM',
+    dateWithYear: 'd MMM yyyy',
     fullDate: "EEEE d 'de' MMMM 'de' yyyy",
     day: 'EEEE d',
     month: 'LLLL yyyy',
