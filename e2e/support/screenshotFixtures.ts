@@ -40,6 +40,12 @@ async function setLanguage(page: Page, language: Language | 'system'): Promise<v
   );
 }
 
+/** A touch screen has no hover state, and a button keeps no focus ring after a tap. */
+async function clearPointerHighlights(page: Page): Promise<void> {
+  await page.mouse.move(0, 0);
+  await page.evaluate(() => document.querySelector<HTMLElement>(':focus:not(input, textarea)')?.blur());
+}
+
 export const test = base.extend<ScreenshotOptions & { capture: (name: string) => Promise<void> }>({
   captureLanguage: [null, { option: true }],
   textScale: [1, { option: true }],
@@ -54,6 +60,7 @@ export const test = base.extend<ScreenshotOptions & { capture: (name: string) =>
   capture: ({ page, captureLanguage, textScale }, provide, { project }) =>
     provide(async (name) => {
       if (captureLanguage) await setLanguage(page, captureLanguage);
+      await clearPointerHighlights(page);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       if (textScale !== 1) {
         await page.evaluate(scaleText, textScale);
