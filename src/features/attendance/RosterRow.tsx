@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ATTENDANCE_STATUSES, type AttendanceStatus, type RosterEntry } from '../../domain/attendance';
 import { ATTENDANCE_APPEARANCES } from '../../shared/components/attendanceAppearances';
 import { Avatar } from '../../shared/components/Avatar';
 import { ListRow } from '../../shared/components/ListRow';
+import { RowAttachment } from '../../shared/components/RowAttachment';
 import { SegmentedControl } from '../../shared/components/SegmentedControl';
-import { spacing } from '../../shared/theme/tokens';
 import { useMarkDescription } from '../../sync/useMarkDescription';
 
 interface RosterRowProps {
@@ -27,16 +27,14 @@ export function RosterRow({ entry: { member, mark }, onMark }: RosterRowProps): 
   return (
     <View>
       <ListRow left={<Avatar name={member.name} />} title={member.name} subtitle={markDescription} />
-      <View style={styles.control}>
+      <RowAttachment>
         <SegmentedControl
           accessibilityLabel={member.name}
           options={options}
           value={mark?.status ?? null}
           onChange={onMark}
         />
-      </View>
+      </RowAttachment>
     </View>
   );
 }
-
-const styles = StyleSheet.create({ control: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md } });

@@ -23,7 +23,6 @@ export function IncidentRow({ incident }: { incident: Incident }): ReactElement 
       title={joinParts([t(`common:incidentCategory.${category}`), item?.name ?? t('noItem')])}
       subtitle={joinLines([describeAuthor(createdBy, at), description])}
       subtitleLines={3}
-      hasChevron
       onPress={() => navigation.navigate('IncidentDetail', { incidentId: id })}
     />
   );

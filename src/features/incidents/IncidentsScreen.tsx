@@ -46,8 +46,9 @@ export function IncidentsScreen({ navigation }: RootScreenProps<'Incidents'>): R
   const emptyState = hasIncidents ? (
     <EmptyState
       icon="filter-outline"
+      tone="neutral"
       title={t('list.noMatchTitle')}
-      action={{ label: t('list.showAll'), onPress: () => setFilter('all') }}
+      secondaryAction={{ label: t('list.showAll'), onPress: () => setFilter('all') }}
     />
   ) : (
     <EmptyState

@@ -16,6 +16,7 @@ import { ListRow } from '../../shared/components/ListRow';
 import { RowGroup } from '../../shared/components/RowGroup';
 import { SwitchRow } from '../../shared/components/SwitchRow';
 import { Text } from '../../shared/components/Text';
+import { useCompactLayout } from '../../shared/hooks/useCompactLayout';
 import { spacing } from '../../shared/theme/tokens';
 import { useRecords } from '../../sync/hooks';
 import type { DraftEditor } from './useIncidentDraft';
@@ -28,6 +29,7 @@ export function ItemField({ editor, error }: { editor: DraftEditor; error?: stri
   const item = useRecords((view) => draft.itemId && view.getItem(draft.itemId), [draft.itemId]);
   const pickItem = ({ id }: Item): void => void updateDraft({ itemId: id });
   const handleRead = useItemReadHandler(pickItem);
+  const { cardPadding } = useCompactLayout();
   const closeSheet = (): void => setSheet(null);
 
   function openScanner(): void {
@@ -52,7 +54,7 @@ export function ItemField({ editor, error }: { editor: DraftEditor; error?: stri
             }
           />
         ) : (
-          <View style={styles.choice}>
+          <View style={[styles.choice, { padding: cardPadding }]}>
             <Text variant="label" color="textSecondary">
               {t('form.item')}
             </Text>
@@ -110,6 +112,6 @@ export function ItemField({ editor, error }: { editor: DraftEditor; error?: stri
 }
 
 const styles = StyleSheet.create({
-  choice: { padding: spacing.lg, gap: spacing.sm },
+  choice: { gap: spacing.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -67,7 +67,7 @@ export function NewIncidentScreen({ route, navigation }: RootScreenProps<'NewInc
       header={
         <Header title={t('report')} onBack={() => navigation.goBack()}>
           {event && (
-            <Text variant="section" color="onBrand" isCentered numberOfLines={1}>
+            <Text variant="rowTitle" color="onBrand" isCentered numberOfLines={1}>
               {event.name}
             </Text>
           )}

@@ -32,7 +32,6 @@ export function MaintenanceRow({ entry, nowMs }: { entry: ItemInMaintenance; now
       subtitleLines={3}
       right={
         <Chip
-          icon="clock-outline"
           tone={ageDays >= LONG_WAIT_DAYS ? 'warning' : 'neutral'}
           label={ageDays > 0 ? t('list.age', { count: ageDays }) : t('list.today')}
         />

@@ -27,7 +27,7 @@ export function CheckHeader(props: CheckHeaderProps): ReactElement {
   const { t } = useTranslation(['materialCheck', 'common']);
   const searchButton = (
     <IconButton
-      icon={isSearchOpen ? 'close' : 'magnify'}
+      icon={isSearchOpen ? 'magnify-close' : 'magnify'}
       variant="onBrand"
       accessibilityLabel={isSearchOpen ? t('search.close') : t('common:actions.search')}
       onPress={props.onToggleSearch}

@@ -12,6 +12,7 @@ import { ItemIconTile } from '../../shared/components/ItemIconTile';
 import { ItemStatusChip } from '../../shared/components/ItemStatusChip';
 import { LinkButton } from '../../shared/components/LinkButton';
 import { ListRow } from '../../shared/components/ListRow';
+import { RowAttachment } from '../../shared/components/RowAttachment';
 import { useDialog } from '../../shared/hooks/useDialog';
 import { useToast } from '../../shared/hooks/useToast';
 import { spacing } from '../../shared/theme/tokens';
@@ -56,23 +57,25 @@ export function MissingItemRow({ event, item }: { event: Event; item: Item }): R
         left={<ItemIconTile item={item} />}
         right={item.status !== 'out' && <ItemStatusChip status={item.status} />}
       />
-      <View style={styles.actions}>
-        <LinkButton
-          icon="radar"
-          label={t('details.locate')}
-          accessibilityLabel={t('missing.locateItem', { item: itemLabel })}
-          onPress={() => navigation.navigate('LocateItem', { itemId: item.id })}
-        />
-        {isExpectedBack(item) && (
+      <RowAttachment>
+        <View style={styles.actions}>
           <LinkButton
-            icon="help-circle-outline"
-            color="danger"
-            label={t('missing.reportLost')}
-            accessibilityLabel={t('missing.reportItemLost', { item: itemLabel })}
-            onPress={reportLost}
+            icon="radar"
+            label={t('details.locate')}
+            accessibilityLabel={t('missing.locateItem', { item: itemLabel })}
+            onPress={() => navigation.navigate('LocateItem', { itemId: item.id })}
           />
-        )}
-      </View>
+          {isExpectedBack(item) && (
+            <LinkButton
+              icon="help-circle-outline"
+              color="danger"
+              label={t('missing.reportLost')}
+              accessibilityLabel={t('missing.reportItemLost', { item: itemLabel })}
+              onPress={reportLost}
+            />
+          )}
+        </View>
+      </RowAttachment>
     </View>
   );
 }
@@ -84,8 +87,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.xl,
-    marginTop: -spacing.md,
-    paddingLeft: spacing.lg + TILE_WIDTH + spacing.md,
-    paddingRight: spacing.lg,
+    marginVertical: -spacing.md,
+    paddingLeft: TILE_WIDTH + spacing.md,
   },
 });

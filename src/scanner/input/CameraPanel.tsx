@@ -12,6 +12,9 @@ import type { ScanInputs } from './useScanInputs';
 import { ViewfinderFrame } from './ViewfinderFrame';
 
 const WINDOW_HEIGHT_SHARE = 0.46;
+/** On a short phone, the camera shrinks to leave this height for the list and the controls. */
+const MIN_HEIGHT_BELOW = 400;
+const MIN_HEIGHT = 220;
 const MAX_FRAME_SIZE = 240;
 
 interface CameraPanelProps extends PropsWithChildren {
@@ -35,7 +38,11 @@ export function CameraPanel({
   const { Preview } = useServices().camera;
   const [isTorchOn, setIsTorchOn] = useState(false);
   const paddingTop = Math.max(useSafeAreaInsets().top + spacing.sm, spacing.lg);
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE + radius.sheet;
+  const windowHeight = useWindowDimensions().height;
+  const preferredHeight = windowHeight * WINDOW_HEIGHT_SHARE;
+  const maxHeight = Math.max(windowHeight - MIN_HEIGHT_BELOW, MIN_HEIGHT);
+  const height = Math.min(preferredHeight, maxHeight) + radius.sheet;
+  const isCompact = !isExpanded && maxHeight < preferredHeight;
   const { isActive, cameraAccess, reportCameraCode } = inputs;
 
   return (
@@ -54,7 +61,7 @@ export function CameraPanel({
           onPress={() => setIsTorchOn(!isTorchOn)}
         />
       </View>
-      <View style={styles.viewfinder}>
+      <View style={[styles.viewfinder, isCompact && styles.compactViewfinder]}>
         <View style={styles.frame}>
           <ViewfinderFrame />
         </View>
@@ -82,5 +89,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingTop: spacing.lg,
     paddingBottom: sizes.control + spacing.xl,
   },
+  // No height is kept free for the toast, which covers the frame's lower half instead.
+  compactViewfinder: { paddingTop: spacing.md, paddingBottom: spacing.lg },
   frame: { flex: 1, maxHeight: MAX_FRAME_SIZE },
 }));

@@ -79,6 +79,6 @@ const useStyles = createStyles(({ colors }) => ({
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.divider },
   danger: { backgroundColor: colors.danger },
   text: { minHeight: sizes.touchTarget },
-  flexible: { flexGrow: 1, flexShrink: 1 },
+  flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
   label: { flexShrink: 1 },
 }));

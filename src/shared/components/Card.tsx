@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { PressHandler } from '../hooks/useAsyncPress';
+import { useCompactLayout } from '../hooks/useCompactLayout';
 import { createStyles } from '../theme/createStyles';
 import { radius, spacing } from '../theme/tokens';
 import { Touchable } from './Touchable';
@@ -16,13 +17,13 @@ interface CardProps {
 
 export function Card({ onPress, style, ...viewProps }: CardProps): ReactElement {
   const styles = useStyles();
-  if (!onPress) return <View {...viewProps} style={[styles.card, style]} />;
-  return <Touchable {...viewProps} onPress={onPress} style={[styles.card, style]} />;
+  const cardStyle = [styles.card, { padding: useCompactLayout().cardPadding }, style];
+  if (!onPress) return <View {...viewProps} style={cardStyle} />;
+  return <Touchable {...viewProps} onPress={onPress} style={cardStyle} />;
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
   card: {
-    padding: spacing.lg,
     gap: spacing.md,
     borderRadius: radius.card,
     backgroundColor: colors.card,

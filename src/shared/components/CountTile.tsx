@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../i18n/useFormat';
 import type { Tone } from '../theme/colors';
-import { COMPACT_MAX_FONT_SCALE, radius, spacing } from '../theme/tokens';
+import { COMPACT_MAX_FONT_SCALE, radius, sizes, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -15,24 +15,44 @@ interface CountTileProps {
   detail?: string;
   onPress?: () => void;
   isSelected?: boolean;
+  /** Puts the label beside the count, for a lower tile. */
+  isInline?: boolean;
 }
 
-export function CountTile({ count, label, tone, detail, onPress, isSelected }: CountTileProps): ReactElement {
+export function CountTile({
+  count,
+  label,
+  tone,
+  detail,
+  onPress,
+  isSelected,
+  isInline,
+}: CountTileProps): ReactElement {
   const { colors } = useTheme();
   const countText = useFormat().formatNumber(count);
   const backgroundColor = colors.tints[tone];
   const tileProps = {
     accessible: true,
     'aria-label': [`${label}: ${countText}`, detail].filter(Boolean).join(', '),
-    style: [styles.tile, { backgroundColor, borderColor: isSelected ? colors[tone] : backgroundColor }],
+    style: [
+      styles.tile,
+      isInline && styles.inlineTile,
+      { backgroundColor, borderColor: isSelected ? colors[tone] : backgroundColor },
+    ],
   };
   const textProps = { color: tone, maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE };
   const content = (
     <>
-      <Text {...textProps} variant="title" isTabular numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        {...textProps}
+        variant={isInline ? 'heading' : 'title'}
+        isTabular
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {countText}
       </Text>
-      <Text {...textProps} variant="chip">
+      <Text {...textProps} variant="chip" style={styles.label}>
         {label}
       </Text>
       {detail ? (
@@ -63,4 +83,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 2,
   },
+  inlineTile: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  label: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCompactLayout } from '../hooks/useCompactLayout';
 import type { Tone } from '../theme/colors';
 import { spacing } from '../theme/tokens';
 import { Button } from './Button';
@@ -8,6 +9,9 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import type { LabelledAction } from './LinkButton';
 import { Text } from './Text';
+
+const REGULAR_METRICS = { iconSize: 96, paddingVertical: 56 };
+const SHORT_METRICS = { iconSize: 72, paddingVertical: spacing.md };
 
 interface EmptyStateProps {
   icon: IconName;
@@ -26,9 +30,10 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
+  const { iconSize, paddingVertical } = useCompactLayout().isShort ? SHORT_METRICS : REGULAR_METRICS;
   return (
-    <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={96} isRound />
+    <View style={[styles.container, { paddingVertical }]}>
+      <IconTile icon={icon} tone={tone} size={iconSize} isRound />
       <View style={styles.texts}>
         <Text variant="heading" role="heading" isCentered>
           {title}
@@ -52,7 +57,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xl,
   },
   texts: { maxWidth: 300, gap: spacing.sm },
   action: { paddingHorizontal: spacing.xl },

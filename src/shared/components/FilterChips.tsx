@@ -48,7 +48,7 @@ export function FilterChips<Value extends string>({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
-      contentContainerStyle={styles.row}
+      contentContainerStyle={[styles.row, styles.scrollerContent]}
     >
       {chips}
     </ScrollView>
@@ -56,7 +56,9 @@ export function FilterChips<Value extends string>({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  scroller: { flexGrow: 0 },
+  // The chips scroll through the parent's padding, out to its edge.
+  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  scrollerContent: { paddingHorizontal: spacing.lg },
   row: { flexDirection: 'row', columnGap: spacing.sm },
   wrapping: { flexWrap: 'wrap' },
   chip: {

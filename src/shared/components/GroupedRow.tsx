@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { useCompactLayout } from '../hooks/useCompactLayout';
 import { createStyles } from '../theme/createStyles';
-import { radius, spacing } from '../theme/tokens';
+import { radius } from '../theme/tokens';
 
 interface GroupedRowProps {
   isFirst: boolean;
@@ -14,9 +15,10 @@ interface GroupedRowProps {
 /** One row's slice of a card. Consecutive slices look like one card, and a list can virtualise them. */
 export function GroupedRow({ isFirst, isLast, children }: GroupedRowProps): ReactElement {
   const styles = useStyles();
+  const { cardPadding } = useCompactLayout();
   return (
     <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <Divider bold style={styles.divider} />}
+      {!isFirst && <Divider bold style={{ marginHorizontal: cardPadding }} />}
       {children}
     </View>
   );
@@ -26,5 +28,4 @@ const useStyles = createStyles(({ colors }) => ({
   row: { overflow: 'hidden', backgroundColor: colors.card },
   first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-  divider: { marginHorizontal: spacing.lg },
 }));

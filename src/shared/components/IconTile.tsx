@@ -17,14 +17,10 @@ interface IconTileProps {
 
 export function IconTile({ icon, tone = 'neutral', size = 40, isRound }: IconTileProps): ReactElement {
   const { colors } = useTheme();
+  // A round tile stands on the page, where the tile colour is too faint.
+  const backgroundColor = tone === 'neutral' && !isRound ? colors.tile : colors.tints[tone];
   return (
-    <View
-      style={[
-        styles.tile,
-        isRound && styles.round,
-        { width: size, height: size, backgroundColor: colors.tints[tone] },
-      ]}
-    >
+    <View style={[styles.tile, isRound && styles.round, { width: size, height: size, backgroundColor }]}>
       <Icon name={icon} size={Math.round(size * ICON_TO_TILE_RATIO)} color={tone} />
     </View>
   );

@@ -3,13 +3,15 @@ import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from '
 import { TouchableRipple } from 'react-native-paper';
 
 import { useAsyncPress, type PressHandler } from '../hooks/useAsyncPress';
+import { useCompactLayout } from '../hooks/useCompactLayout';
 import { sizes, spacing } from '../theme/tokens';
 import { Icon } from './Icon';
 import { LinkButton, type LabelledAction } from './LinkButton';
 import { Text } from './Text';
 
-/** In a narrower window, measured in points of scaled text, the action moves beneath the text. */
-const MIN_INLINE_ACTION_WIDTH = 350;
+/** In points of scaled text. An accessory that would leave less wraps beneath the text. */
+const MIN_TEXT_WIDTH = 104;
+const MIN_TEXT_WIDTH_BESIDE_ACTION = 140;
 
 export interface RowContentProps {
   title: string;
@@ -42,29 +44,31 @@ export function ListRow({
   ...viewProps
 }: ListRowProps): ReactElement {
   const { press } = useAsyncPress(onPress);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_INLINE_ACTION_WIDTH;
-  const actionButton = action && (
-    <View style={isNarrow ? styles.stackedAction : styles.accessory}>
-      <LinkButton {...action} />
-    </View>
-  );
+  const { fontScale } = useWindowDimensions();
+  const { cardPadding } = useCompactLayout();
+  const minTextWidth = (action ? MIN_TEXT_WIDTH_BESIDE_ACTION : MIN_TEXT_WIDTH) * fontScale;
   const content = (
-    <View style={styles.row}>
+    <View style={[styles.row, { paddingHorizontal: cardPadding }]}>
       {left}
-      <View style={styles.texts}>
-        <Text variant="rowTitle" numberOfLines={subtitleLines === 0 ? 0 : 2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="secondary" numberOfLines={subtitleLines}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={[styles.texts, { flexBasis: minTextWidth }]}>
+          <Text variant="rowTitle" numberOfLines={subtitleLines === 0 ? 0 : 2}>
+            {title}
           </Text>
-        ) : null}
-        {isNarrow && actionButton}
+          {subtitle ? (
+            <Text variant="secondary" numberOfLines={subtitleLines}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {right ? <View style={styles.accessory}>{right}</View> : null}
+        {action && (
+          <View style={[styles.accessory, styles.action]}>
+            <LinkButton {...action} />
+          </View>
+        )}
       </View>
-      {right ? <View style={styles.accessory}>{right}</View> : null}
-      {!isNarrow && actionButton}
+
       {hasChevron && <Icon name="chevron-right" />}
     </View>
   );
@@ -83,10 +87,18 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  texts: { flex: 1 },
-  stackedAction: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
-  accessory: { maxWidth: '48%' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    paddingVertical: 2,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  action: { marginVertical: -spacing.sm },
+  accessory: { maxWidth: '100%' },
 });

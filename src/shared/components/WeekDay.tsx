@@ -61,8 +61,8 @@ export function WeekDay({
 const useStyles = createStyles(({ colors }) => ({
   day: { flex: 1, alignItems: 'center', gap: spacing.xs },
   circle: {
-    width: 38,
-    height: 38,
+    width: 36,
+    height: 36,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

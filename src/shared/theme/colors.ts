@@ -50,7 +50,7 @@ export const lightColors: Colors = {
   danger: '#B42318',
   neutral: '#55606E',
   onTone: '#FFFFFF',
-  tints: { success: '#E1F4EA', warning: '#FCEFD9', info: '#E1F0F9', danger: '#FDE6E3', neutral: '#F1EFEC' },
+  tints: { success: '#E1F4EA', warning: '#FCEFD9', info: '#E1F0F9', danger: '#FDE6E3', neutral: '#E6E4DF' },
 };
 
 export const darkColors: Colors = {
@@ -70,5 +70,5 @@ export const darkColors: Colors = {
   danger: '#FF9B90',
   neutral: '#A5B1AB',
   onTone: '#0F1412',
-  tints: { success: '#15362A', warning: '#3A2B14', info: '#15303F', danger: '#431D19', neutral: '#252E2A' },
+  tints: { success: '#15362A', warning: '#3A2B14', info: '#15303F', danger: '#431D19', neutral: '#2D3733' },
 };
