@@ -5,12 +5,11 @@ import sys
 from uuid import UUID
 
 from sqlalchemy import Connection, make_url
-from sqlmodel import Session
 
 from dev.database_server import connect_with_autocommit, create_database_if_missing
 from dev.demo.seed import get_local_time_zone, read_logins, seed_demo_company
 from dev.temporary_database import migrate_database
-from roadcase.database import create_database_engine
+from roadcase.database import create_database_engine, open_session
 from roadcase.settings import Settings
 
 # User ids derive from it, so a preview that is signed in stays signed in after a reset.
@@ -53,7 +52,7 @@ def _erase_data(connection: Connection, settings: Settings) -> None:
 def _seed_database(settings: Settings) -> None:
     engine = create_database_engine(settings.database_url)
     try:
-        with Session(engine, expire_on_commit=False) as session:
+        with open_session(engine) as session:
             seed_demo_company(
                 session, settings, DEMO_COMPANY_ID, get_local_time_zone(), read_logins()
             )

@@ -13,7 +13,7 @@ from dev.demo.seed import seed_demo_company
 from dev.mailers import DirectoryMailer
 from roadcase import models
 from roadcase.auth.service import revoke_tokens
-from roadcase.database import SessionDep
+from roadcase.database import EngineDep, open_session
 from roadcase.errors import ApiError
 from roadcase.settings import SettingsDep
 
@@ -41,27 +41,30 @@ class DemoOptions(Description):
 
 @router.post("/companies")
 def create_described_company(
-    description: CompanyDescription, session: SessionDep, settings: SettingsDep
+    description: CompanyDescription, engine: EngineDep, settings: SettingsDep
 ) -> CreatedCompany:
     try:
-        return create_company(session, settings, uuid4(), description)
+        with open_session(engine) as session:
+            return create_company(session, settings, uuid4(), description)
     except KeyError as error:
         raise ApiError(422, "unknown_key", f"No item or user has the key {error}.") from error
 
 
 @router.post("/companies/demo")
 def create_demo_company(
-    session: SessionDep, settings: SettingsDep, options: DemoOptions | None = None
+    engine: EngineDep, settings: SettingsDep, options: DemoOptions | None = None
 ) -> CreatedCompany:
     time_zone = (options or DemoOptions()).time_zone
-    return seed_demo_company(session, settings, uuid4(), time_zone, logins=[])
+    with open_session(engine) as session:
+        return seed_demo_company(session, settings, uuid4(), time_zone, logins=[])
 
 
 @router.get("/companies/{company_id}/records/{kind}")
-def list_records(company_id: UUID, kind: str, session: SessionDep) -> list[dict[str, object]]:
+def list_records(company_id: UUID, kind: str, engine: EngineDep) -> list[dict[str, object]]:
     if kind not in TABLES_BY_KIND:
         raise ApiError(404, "unknown_kind", f"kind must be one of {', '.join(TABLES_BY_KIND)}.")
-    rows = session.exec(select(TABLES_BY_KIND[kind]).filter_by(company_id=company_id))
+    with open_session(engine) as session:
+        rows = session.exec(select(TABLES_BY_KIND[kind]).filter_by(company_id=company_id)).all()
     return [{to_camel(name): value for name, value in row.model_dump().items()} for row in rows]
 
 
@@ -75,9 +78,9 @@ def get_sign_in_code(email: str, request: Request) -> dict[Literal["code"], str]
 
 
 @router.post("/users/{user_id}/revoke-tokens", status_code=204)
-def revoke_user_tokens(user_id: UUID, session: SessionDep) -> None:
-    revoke_tokens(session, user_id)
-    session.commit()
+def revoke_user_tokens(user_id: UUID, engine: EngineDep) -> None:
+    with open_session(engine) as session, session.begin():
+        revoke_tokens(session, user_id)
 
 
 @router.get("/database")

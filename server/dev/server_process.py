@@ -40,7 +40,7 @@ class ServerProcess:
         except httpx2.TransportError:
             return False
 
-    def kill(self) -> None:
+    def kill_processes(self) -> None:
         """End the server and its workers at once, with no graceful shutdown."""
         if self.process.returncode is None:
             with suppress(ProcessLookupError):
@@ -81,4 +81,4 @@ def run_server(settings: Settings, worker_count: int = 1) -> Iterator[ServerProc
             wait_until(server.is_healthy)
             yield server
         finally:
-            server.kill()
+            server.kill_processes()

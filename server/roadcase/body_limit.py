@@ -12,7 +12,7 @@ DEFAULT_MAX_BODY_BYTES = 16 * 1024
 class BodyLimitMiddleware:
     """Limits the body size by path, whether the body is chunked or has a Content-Length.
 
-    Starlette's own middleware has one limit and answers in plain text, not with `ErrorResponse`.
+    FastAPI's `max_body_size` answers in plain text, not with `ErrorResponse`.
     """
 
     def __init__(self, app: ASGIApp, max_bytes_by_path: Mapping[str, int]) -> None:

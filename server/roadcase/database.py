@@ -1,4 +1,3 @@
-from collections.abc import Iterator
 from typing import Annotated
 
 from fastapi import Depends
@@ -43,14 +42,10 @@ async def get_engine(connection: HTTPConnection) -> Engine:
 EngineDep = Annotated[Engine, Depends(get_engine)]
 
 
-def open_session(engine: EngineDep) -> Iterator[Session]:
-    """Yield a session that the route commits before it returns. An exception rolls it back.
+def open_session(engine: Engine) -> Session:
+    """Open a session whose rows stay readable after it commits. A route uses it in a `with` block.
 
-    FastAPI serialises the response in another thread before it closes the session. A connection
-    held until then deadlocks once every thread waits for a connection.
+    As a dependency, it would hold its connection while FastAPI waits for a thread to serialise the
+    response, which deadlocks once every thread waits for a connection.
     """
-    with Session(engine, expire_on_commit=False) as session:
-        yield session
-
-
-SessionDep = Annotated[Session, Depends(open_session, scope="function")]
+    return Session(engine, expire_on_commit=False)

@@ -1,9 +1,9 @@
 from typing import Literal
 
 from fastapi import APIRouter
-from sqlmodel import Session, select
+from sqlmodel import select
 
-from roadcase.database import EngineDep
+from roadcase.database import EngineDep, open_session
 from roadcase.wire import WireModel
 
 router = APIRouter(tags=["health"])
@@ -16,6 +16,6 @@ class HealthResponse(WireModel):
 @router.get("/health")
 def check_health(engine: EngineDep) -> HealthResponse:
     """Succeeds when the database answers."""
-    with Session(engine) as session, session.begin():
+    with open_session(engine) as session, session.begin():
         session.exec(select(1))
     return HealthResponse(status="ok")

@@ -4,14 +4,14 @@ import secrets
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlmodel import Session
 
 from dev.temporary_database import create_temporary_database
 from roadcase.auth import passwords
-from roadcase.database import create_database_engine
+from roadcase.database import create_database_engine, open_session
 from roadcase.main import create_app
 from roadcase.settings import Settings
 from tests.factories import CompanyFactory
+from tests.sync.phone import Phone
 
 
 class RecordingMailer:
@@ -53,7 +53,7 @@ def engine(database_url):
 
 @pytest.fixture
 def session(engine):
-    with Session(engine, expire_on_commit=False) as session:
+    with open_session(engine) as session:
         yield session
 
 
@@ -76,3 +76,13 @@ def company(engine, settings):
 @pytest.fixture
 def other_company(engine, settings):
     return CompanyFactory(engine, settings)
+
+
+@pytest.fixture
+def phone(client, company):
+    return Phone(client, company, company.add_user())
+
+
+@pytest.fixture
+def other_phone(client, other_company):
+    return Phone(client, other_company, other_company.add_user())

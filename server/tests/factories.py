@@ -2,9 +2,8 @@ from contextlib import contextmanager
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
-from sqlmodel import Session
-
 from roadcase.auth.tokens import create_token
+from roadcase.database import open_session
 from roadcase.enums import Role
 from roadcase.items.codes import record_item_codes
 from roadcase.models import CompanyRow, EventCrewRow, EventRow, ItemRow, PickLineRow, UserRow
@@ -29,12 +28,12 @@ class CompanyFactory:
         self.engine = engine
         self.settings = settings
         self.id = uuid4()
-        with Session(engine) as session, session.begin():
+        with open_session(engine) as session, session.begin():
             session.add(CompanyRow(id=self.id, **{"name": "Northlight", **fields}))
 
     @contextmanager
     def begin_write(self):
-        with Session(self.engine, expire_on_commit=False) as session, session.begin():
+        with open_session(self.engine) as session, session.begin():
             yield begin_write(session, self.id)
 
     def add_row(self, row_class, **fields):

@@ -119,13 +119,13 @@ def test_malformed_cursor_is_refused(phone, item):
     assert get_page(phone, item, cursor="page-2").status_code == 422
 
 
-def test_scan_of_other_company_with_same_id_is_not_listed(client, phone, item, other_company):
+def test_scan_of_other_company_with_same_id_is_not_listed(phone, item, other_company, other_phone):
     scan = build_scan(item, "found")
     other_item = other_company.add_item()
     other_scan = build_scan(
         other_item, "pick", other_company.add_event([other_item]), id=scan["id"]
     )
-    Phone(client, other_company, other_company.add_user()).push_records(scanEvents=[other_scan])
+    other_phone.push_records(scanEvents=[other_scan])
 
     phone.push_records(scanEvents=[scan])
 

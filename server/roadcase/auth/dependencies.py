@@ -20,8 +20,6 @@ TokenClaimsDep = Annotated[TokenClaims, Depends(get_token_claims)]
 
 
 def get_current_user(engine: EngineDep, claims: TokenClaimsDep) -> Caller:
-    # The route's session would hold its connection while the route waits for a worker thread,
-    # which deadlocks once every thread waits for a connection.
     return load_caller(engine, claims)
 
 

@@ -13,7 +13,7 @@ from roadcase.auth.schemas import (
 from roadcase.auth.service import authenticate_code, authenticate_password, set_password
 from roadcase.auth.sign_in_codes import send_code
 from roadcase.auth.tokens import create_token
-from roadcase.database import EngineDep, SessionDep
+from roadcase.database import EngineDep, open_session
 from roadcase.errors import ApiError, describe_errors
 from roadcase.models import UserRow
 from roadcase.settings import Settings, SettingsDep
@@ -36,9 +36,10 @@ def _build_session_response(settings: Settings, user: UserRow) -> SessionRespons
 
 @router.post("/login", responses=describe_errors(401))
 def log_in(
-    body: LoginRequest, request: Request, session: SessionDep, settings: SettingsDep
+    body: LoginRequest, request: Request, engine: EngineDep, settings: SettingsDep
 ) -> SessionResponse:
-    user = authenticate_password(session, _build_attempt(request, body.email), body.password)
+    with open_session(engine) as session:
+        user = authenticate_password(session, _build_attempt(request, body.email), body.password)
     if user is None:
         raise ApiError(401, "invalid_credentials", "The email or the password is incorrect.")
     return _build_session_response(settings, user)
@@ -48,13 +49,13 @@ def log_in(
 def request_code(
     body: CodeRequest,
     request: Request,
-    session: SessionDep,
     engine: EngineDep,
     settings: SettingsDep,
     background_tasks: BackgroundTasks,
 ) -> None:
     """Emails a code. The account is looked up after the response, which is the same for all."""
-    count_attempt(session, UNUSED_CODE_REQUESTS, _build_attempt(request, body.email))
+    with open_session(engine) as session:
+        count_attempt(session, UNUSED_CODE_REQUESTS, _build_attempt(request, body.email))
     accept_language = request.headers.get("Accept-Language", "")
     background_tasks.add_task(
         send_code, engine, settings, request.app.state.mailer, body.email, accept_language
@@ -63,9 +64,10 @@ def request_code(
 
 @router.post("/code/verify", responses=describe_errors(401))
 def verify_code(
-    body: CodeVerifyRequest, request: Request, session: SessionDep, settings: SettingsDep
+    body: CodeVerifyRequest, request: Request, engine: EngineDep, settings: SettingsDep
 ) -> SessionResponse:
-    user = authenticate_code(session, settings, _build_attempt(request, body.email), body.code)
+    with open_session(engine) as session:
+        user = authenticate_code(session, settings, _build_attempt(request, body.email), body.code)
     if user is None:
         raise ApiError(401, "invalid_code", WRONG_CODE_MESSAGE)
     return _build_session_response(settings, user)
@@ -76,19 +78,20 @@ def change_password(
     body: PasswordChangeRequest,
     request: Request,
     current_user: CurrentUser,
-    session: SessionDep,
+    engine: EngineDep,
     settings: SettingsDep,
 ) -> SessionResponse:
     """Sets the password and revokes all earlier tokens. A wrong proof gives 403, not 401."""
     attempt = _build_attempt(request, current_user.email)
-    if body.current_password:
-        user = authenticate_password(session, attempt, body.current_password)
-        refusal = ApiError(403, "wrong_password", "currentPassword is incorrect.")
-    else:
-        user = authenticate_code(session, settings, attempt, body.code or "")
-        refusal = ApiError(403, "invalid_code", WRONG_CODE_MESSAGE)
-    if user is None:
-        raise refusal
-    set_password(session, user, body.new_password)
-    session.commit()
+    with open_session(engine) as session:
+        if body.current_password:
+            user = authenticate_password(session, attempt, body.current_password)
+            refusal = ApiError(403, "wrong_password", "currentPassword is incorrect.")
+        else:
+            user = authenticate_code(session, settings, attempt, body.code or "")
+            refusal = ApiError(403, "invalid_code", WRONG_CODE_MESSAGE)
+        if user is None:
+            raise refusal
+        set_password(session, user, body.new_password)
+        session.commit()
     return _build_session_response(settings, user)

@@ -38,10 +38,9 @@ def authenticate_code(
     count_attempt(session, CODE_FAILURES, attempt)
     if not redeem_code(session, settings, attempt.email, code):
         return None
-    user = _find_active_user(session, attempt.email)
     refund_attempt(session, CODE_FAILURES, attempt)
     refund_attempt(session, UNUSED_CODE_REQUESTS, attempt)
-    return user
+    return _find_active_user(session, attempt.email)
 
 
 def revoke_tokens(session: Session, user_id: UUID) -> None:

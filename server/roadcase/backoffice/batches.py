@@ -11,14 +11,17 @@ T = TypeVar("T")
 
 
 def begin_batches(
-    scope: CompanyScope, rows: Sequence[T], table_names: Sequence[str], track: ProgressTracker
+    scope: CompanyScope,
+    rows: Sequence[T],
+    table_names: Sequence[str],
+    track_progress: ProgressTracker,
 ) -> Iterator[tuple[CompanyWrite, list[T]]]:
     """Split `rows` into batches of one version each, so that a pull can page through them.
 
     The caller writes each batch to `table_names`.
     """
     batch: list[T] = []
-    for row_count, row in enumerate(track(rows, "Saving"), start=1):
+    for row_count, row in enumerate(track_progress(rows, "Saving"), start=1):
         batch.append(row)
         if len(batch) < ROWS_PER_VERSION and row_count < len(rows):
             continue

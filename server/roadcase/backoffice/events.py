@@ -1,48 +1,19 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from functools import cached_property
-from uuid import UUID
 
 from sqlmodel import col, func, select
 
-from roadcase.backoffice.codes import LeadingZeroIndex
 from roadcase.backoffice.companies import CompanyScope
 from roadcase.backoffice.errors import BackOfficeError, format_count, format_list
-from roadcase.backoffice.tables.cells import CellValueError, get_match_key
+from roadcase.backoffice.event_index import EventIndex, get_reference
 from roadcase.enums import EventStatus, ItemStatus, LineStage
 from roadcase.events.tombstones import restore_events
 from roadcase.models import EventRow, ItemRow, PickLineRow
 from roadcase.versioning import begin_write
 
-# Nobody expects an item with one of these statuses back.
-GONE_STATUSES = (ItemStatus.LOST, ItemStatus.WRITTEN_OFF)
-
-
-class EventIndex:
-    """A company's events by reference, in any letter case."""
-
-    def __init__(self, scope: CompanyScope) -> None:
-        query = select(EventRow).where(EventRow.company_id == scope.company_id)
-        self.event_by_key = {
-            get_match_key(get_reference(event)): event for event in scope.session.exec(query)
-        }
-
-    @cached_property
-    def leading_zeros(self) -> LeadingZeroIndex:
-        return LeadingZeroIndex(self.event_by_key)
-
-    def find_event(self, reference: str) -> EventRow | None:
-        event = self.event_by_key.get(get_match_key(reference))
-        if event is None:
-            self.leading_zeros.check_value(reference)
-        return event
-
-    def get_event(self, reference: str) -> EventRow:
-        event = self.find_event(reference)
-        if event is None:
-            raise CellValueError(f"no event has the reference {reference!r}.")
-        return event
+# An item with one of these statuses no longer counts as out.
+UNRETURNABLE_STATUSES = (ItemStatus.LOST, ItemStatus.WRITTEN_OFF)
 
 
 @dataclass(frozen=True)
@@ -50,15 +21,6 @@ class EventSummary:
     event: EventRow
     status: str
     line_counts: dict[LineStage, int]
-
-
-def find_event_id(scope: CompanyScope, reference: str | None) -> UUID | None:
-    """Resolve an optional reference. An unknown one is an error."""
-    return None if reference is None else EventIndex(scope).get_event(reference).id
-
-
-def get_reference(event: EventRow) -> str:
-    return event.reference or str(event.id)
 
 
 def get_status(event: EventRow, now: datetime) -> str:
@@ -120,6 +82,6 @@ def list_items_still_out(scope: CompanyScope, event: EventRow) -> Sequence[ItemR
         select(ItemRow)
         .join(PickLineRow, col(PickLineRow.item_id) == ItemRow.id)
         .where(PickLineRow.event_id == event.id, PickLineRow.stage == LineStage.LOADED)
-        .where(col(ItemRow.status).not_in(GONE_STATUSES))
+        .where(col(ItemRow.status).not_in(UNRETURNABLE_STATUSES))
         .order_by(ItemRow.name, col(ItemRow.qr_code))
     ).all()

@@ -8,7 +8,7 @@ from sqlmodel import col, select
 
 from roadcase.backoffice.companies import CompanyScope
 from roadcase.backoffice.errors import BackOfficeError
-from roadcase.backoffice.events import find_event_id
+from roadcase.backoffice.event_index import find_event_id
 from roadcase.backoffice.periods import Period
 from roadcase.backoffice.tables.cells import parse_long_text
 from roadcase.backoffice.users import get_user

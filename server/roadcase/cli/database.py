@@ -11,7 +11,7 @@ from sqlmodel import Session
 
 from roadcase.backoffice.companies import CompanyScope, open_company
 from roadcase.backoffice.errors import BackOfficeError
-from roadcase.database import create_database_engine
+from roadcase.database import create_database_engine, open_session
 from roadcase.settings import DatabaseSettings
 
 URL_HINT = "Set DATABASE_URL to an address such as postgresql://USER:PASSWORD@HOST/DATABASE."
@@ -37,7 +37,7 @@ def begin_session() -> Iterator[Session]:
     """Yield a transaction that commits unless the block raises."""
     engine = create_engine_from_environment()
     try:
-        with Session(engine, expire_on_commit=False) as session, session.begin():
+        with open_session(engine) as session, session.begin():
             yield session
     finally:
         engine.dispose()

@@ -3,7 +3,8 @@ from typing import Annotated
 
 import typer
 
-from roadcase.backoffice.events import cancel_event, get_reference, list_events, restore_event
+from roadcase.backoffice.event_index import get_reference
+from roadcase.backoffice.events import cancel_event, list_events, restore_event
 from roadcase.cli.database import CompanyOption, begin_company_scope
 from roadcase.cli.output import format_local_time, print_table
 from roadcase.enums import LineStage

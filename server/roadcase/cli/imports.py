@@ -34,7 +34,7 @@ def run_items(
     company: CompanyOption = None,
 ) -> None:
     """Columns: name, category, qr_code, nfc_uid, rfid_epc, case_code, id."""
-    options = ImportOptions(dry_run, sheet, track=track_on_terminal)
+    options = ImportOptions(dry_run, sheet, track_progress=track_on_terminal)
     import_file(import_items, file, options, company, verbose)
 
 
@@ -47,7 +47,7 @@ def run_staff(
     company: CompanyOption = None,
 ) -> None:
     """Columns: name, email, role."""
-    options = ImportOptions(dry_run, sheet, track=track_on_terminal)
+    options = ImportOptions(dry_run, sheet, track_progress=track_on_terminal)
     import_file(import_staff, file, options, company, verbose)
 
 
@@ -62,7 +62,7 @@ def run_events(
 ) -> None:
     """Columns: reference, name, start, end, venue, address, reference_point, latitude,
     longitude, status, crew."""
-    options = ImportOptions(dry_run, sheet, date_order=date_order, track=track_on_terminal)
+    options = ImportOptions(dry_run, sheet, date_order=date_order, track_progress=track_on_terminal)
     import_file(import_events, file, options, company, verbose)
 
 
@@ -78,7 +78,7 @@ def run_pick_list(
     company: CompanyOption = None,
 ) -> None:
     """Columns: event, and code or name with quantity and category."""
-    options = ImportOptions(dry_run, sheet, event_reference=event, track=track_on_terminal)
+    options = ImportOptions(dry_run, sheet, event_reference=event, track_progress=track_on_terminal)
     import_file(import_pick_list, file, options, company, verbose)
 
 

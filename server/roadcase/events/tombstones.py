@@ -5,8 +5,8 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import Engine, text
-from sqlmodel import Session
 
+from roadcase.database import open_session
 from roadcase.versioning import CompanyWrite, begin_write
 
 # How long phones keep finished work. The server keeps everything.
@@ -32,7 +32,7 @@ def archive_finished_events(engine: Engine) -> None:
         parameters = {"retention_period": RETENTION_PERIOD}
         company_ids = connection.scalars(find_companies, parameters).all()
     for company_id in company_ids:
-        with Session(engine) as session, session.begin():
+        with open_session(engine) as session, session.begin():
             write = begin_write(session, company_id, lock_timeout_ms=ARCHIVE_LOCK_TIMEOUT_MS)
             write.execute_sql(
                 f"""

@@ -2,10 +2,9 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Path, Query
-from sqlmodel import Session
 
 from roadcase.auth.dependencies import CurrentUser
-from roadcase.database import EngineDep
+from roadcase.database import EngineDep, open_session
 from roadcase.errors import describe_errors
 from roadcase.history.schemas import HistoryPage
 from roadcase.history.service import read_history_page
@@ -23,5 +22,5 @@ def get_item_history(
     cursor: Annotated[str | None, Query(pattern=CURSOR_PATTERN)] = None,
 ) -> HistoryPage:
     """Lists an item's scans, incidents, maintenance and label changes, newest first."""
-    with Session(engine) as session, session.begin():
+    with open_session(engine) as session, session.begin():
         return read_history_page(session, user.company_id, item_id, cursor)

@@ -2,10 +2,9 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, File, Path, Response
-from sqlmodel import Session
 
 from roadcase.auth.dependencies import CurrentUser
-from roadcase.database import EngineDep
+from roadcase.database import EngineDep, open_session
 from roadcase.errors import describe_errors
 from roadcase.photos.schemas import PhotoResponse, PhotoUpload
 from roadcase.photos.service import find_photo_path, store_photo
@@ -26,7 +25,7 @@ def upload_photo(
     settings: SettingsDep,
 ) -> PhotoResponse:
     """Stores one photo of an accepted incident, without its metadata. Safe to repeat."""
-    with Session(engine) as session:
+    with open_session(engine) as session:
         store_photo(session, settings.photo_directory, user, upload)
     return PhotoResponse(id=upload.id, uri=f"{router.prefix}/{upload.id}")
 
@@ -38,6 +37,6 @@ def download_photo(
     engine: EngineDep,
     settings: SettingsDep,
 ) -> Response:
-    with Session(engine) as session, session.begin():
+    with open_session(engine) as session, session.begin():
         path = find_photo_path(session, settings.photo_directory, user.company_id, photo_id)
     return Response(path.read_bytes(), media_type=JPEG_MEDIA_TYPE, headers=CACHE_HEADERS)

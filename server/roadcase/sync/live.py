@@ -8,10 +8,9 @@ from fastapi.concurrency import run_in_threadpool
 from pydantic import BaseModel, ValidationError
 from sqlalchemy import Engine
 from sqlalchemy.exc import SQLAlchemyError
-from sqlmodel import Session
 
 from roadcase.auth.tokens import Caller, decode_token, load_caller
-from roadcase.database import EngineDep
+from roadcase.database import EngineDep, open_session
 from roadcase.errors import ApiError
 from roadcase.models import CompanyRow
 from roadcase.settings import Settings, SettingsDep
@@ -31,7 +30,7 @@ class TokenMessage(BaseModel):
 
 
 def get_company_version(engine: Engine, company_id: UUID) -> int:
-    with Session(engine) as session, session.begin():
+    with open_session(engine) as session, session.begin():
         return session.get_one(CompanyRow, company_id).version
 
 

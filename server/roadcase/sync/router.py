@@ -3,11 +3,10 @@ from typing import Annotated
 from fastapi import APIRouter, Query, Request, Response
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import Engine
-from sqlmodel import Session
 
 from roadcase.auth.dependencies import TokenClaimsDep
 from roadcase.auth.tokens import TokenClaims, authenticate_claims
-from roadcase.database import EngineDep
+from roadcase.database import EngineDep, open_session
 from roadcase.errors import ApiError, describe_errors
 from roadcase.sync import live
 from roadcase.sync.pull import read_changes
@@ -24,13 +23,13 @@ router.include_router(live.router)
 
 
 def _authenticate_and_push(engine: Engine, claims: TokenClaims, body: PushRequest) -> PushResponse:
-    with Session(engine) as session:
+    with open_session(engine) as session:
         user = authenticate_claims(session.connection(), claims)
         return PushResponse(results=apply_push(session, user, body.device_id, body.operations))
 
 
 # These routes are most of the traffic, so each takes one worker thread and one transaction.
-# CurrentUser, SessionDep and a synchronous route would each add a thread switch or two.
+# CurrentUser and a synchronous route would each add a thread switch.
 @router.post("/push")
 async def push_operations(
     body: PushRequest, request: Request, claims: TokenClaimsDep, engine: EngineDep

@@ -2,7 +2,6 @@ import pytest
 
 from tests.backoffice.office import Office
 from tests.factories import CompanyFactory
-from tests.sync.phone import Phone
 
 
 @pytest.fixture
@@ -14,8 +13,3 @@ def company(engine, settings):
 def office(company, capsys, tmp_path, monkeypatch, database_url):
     monkeypatch.setenv("DATABASE_URL", database_url)
     return Office(company, capsys, tmp_path)
-
-
-@pytest.fixture
-def phone(client, company):
-    return Phone(client, company, company.add_user())

@@ -33,12 +33,12 @@ class Office:
         self.capsys = capsys
         self.directory = directory
 
-    def run(self, *arguments):
+    def run_command(self, *arguments):
         result = run_command(self.capsys, *arguments, "--company", self.company.id)
         assert result.exit_code == 0, result.stderr
         return result
 
-    def run_refused(self, *arguments):
+    def run_refused_command(self, *arguments):
         """Require a failure, and return its messages."""
         result = run_command(self.capsys, *arguments, "--company", self.company.id)
         assert result.exit_code != 0, result.stdout
@@ -50,11 +50,11 @@ class Office:
         return path
 
     def import_lines(self, kind, *lines, options=()):
-        return self.run("import", kind, self.write_file(*lines), *options)
+        return self.run_command("import", kind, self.write_file(*lines), *options)
 
     def import_refused_lines(self, kind, *lines, options=()):
-        return self.run_refused("import", kind, self.write_file(*lines), *options)
+        return self.run_refused_command("import", kind, self.write_file(*lines), *options)
 
     def export_rows(self, *arguments):
-        text = self.run("export", *arguments).stdout.removeprefix("\ufeff")
+        text = self.run_command("export", *arguments).stdout.removeprefix("\ufeff")
         return list(csv.DictReader(io.StringIO(text)))

@@ -90,6 +90,6 @@ def test_long_import_shows_progress_on_a_terminal(office, monkeypatch):
 def test_sync_reset_changes_the_epoch(office, phone):
     epoch = phone.pull_page()["syncEpoch"]
 
-    office.run("sync", "reset")
+    office.run_command("sync", "reset")
 
     assert phone.pull_page()["syncEpoch"] != epoch

@@ -99,8 +99,8 @@ def test_import_leaves_a_cancelled_event_cancelled(office, company):
     result = office.import_lines("events", HEADER, ROW)
 
     assert "E1 stays cancelled" in result.stderr
-    assert "E1" not in office.run("event", "list").stdout
-    assert "cancelled" in office.run("event", "list", "--all").summary
+    assert "E1" not in office.run_command("event", "list").stdout
+    assert "cancelled" in office.run_command("event", "list", "--all").summary
 
 
 def test_list_counts_lines_by_stage(office, company, phone):
@@ -108,14 +108,20 @@ def test_list_counts_lines_by_stage(office, company, phone):
     event = company.add_event(items, reference="E1")
     phone.push_records(scanEvents=[build_scan(items[0], "load", event)])
 
-    assert office.run("event", "list").summary.split()[-5:] == ["in_progress", "2", "0", "1", "0"]
+    assert office.run_command("event", "list").summary.split()[-5:] == [
+        "in_progress",
+        "2",
+        "0",
+        "1",
+        "0",
+    ]
 
 
 def test_cancelled_event_reaches_phones_as_a_tombstone(office, company, phone):
     company.add_event(reference="E1")
     cursor = phone.pull_page()["cursor"]
 
-    office.run("event", "cancel", "E1")
+    office.run_command("event", "cancel", "E1")
 
     assert phone.pull_page(cursor)["events"][0]["deleted"]
 
@@ -124,7 +130,7 @@ def test_restored_event_reaches_phones_with_its_lines(office, company, phone):
     company.add_event([company.add_item()], reference="E1", is_cancelled=True)
     cursor = phone.pull_page()["cursor"]
 
-    office.run("event", "restore", "E1")
+    office.run_command("event", "restore", "E1")
 
     assert len(phone.pull_page(cursor)["lines"]) == 1
 
@@ -133,8 +139,8 @@ def test_event_cannot_be_cancelled_until_its_gear_is_accounted_for(office, compa
     item = company.add_item(qr_code="L1")
     event = company.add_event([item], reference="E1")
     phone.push_records(scanEvents=[build_scan(item, "load", event)])
-    assert "1 item still out: L1" in office.run_refused("event", "cancel", "E1")
+    assert "1 item still out: L1" in office.run_refused_command("event", "cancel", "E1")
 
     phone.push_records(incidents=[build_incident(item, "loss")])
 
-    assert office.run("event", "cancel", "E1").summary == "Cancelled E1 Gala."
+    assert office.run_command("event", "cancel", "E1").summary == "Cancelled E1 Gala."

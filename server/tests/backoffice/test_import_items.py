@@ -27,10 +27,10 @@ def test_phone_pulls_imported_items_with_normalised_codes(import_rows, pull_item
 
 
 def test_second_import_changes_nothing(office, phone):
-    office.run("import", "items", SAMPLE_DIRECTORY / "items.csv")
+    office.run_command("import", "items", SAMPLE_DIRECTORY / "items.csv")
     cursor = phone.pull_page()["cursor"]
 
-    result = office.run("import", "items", SAMPLE_DIRECTORY / "items.csv")
+    result = office.run_command("import", "items", SAMPLE_DIRECTORY / "items.csv")
 
     assert result.summary == "0 created, 0 updated, 0 removed, 19 unchanged."
     assert phone.pull_page()["cursor"] == cursor
@@ -178,10 +178,15 @@ def test_all_errors_are_listed_and_nothing_is_imported(office, pull_items):
     assert pull_items() == {}
 
 
-def test_unknown_column_and_plain_numbers_give_warnings(office):
-    result = office.import_lines("items", "name,category,qr,Barcode", "Mixer,Audio,4170,1")
+def test_unknown_column_gives_warning(office):
+    result = office.import_lines("items", "name,category,Barcode", "Mixer,Audio,1")
 
     assert "Ignored columns: Barcode." in result.stderr
+
+
+def test_numeric_new_code_gives_warning(office):
+    result = office.import_lines("items", "name,category,qr", "Mixer,Audio,4170")
+
     assert "New QR codes are plain numbers: 4170." in result.stderr
 
 
@@ -219,8 +224,8 @@ def test_exported_items_import_again_unchanged(office, company, options):
     company.add_item(name="-  spaced\nname", category="@home", case_id=case.id)
     company.add_item(name="Лампа", qr_code="+1,2;3", nfc_uid="AB", rfid_epc="3" * 24)
     path = office.directory / "items.csv"
-    office.run("export", "items", "--output", path, *options)
+    office.run_command("export", "items", "--output", path, *options)
 
-    result = office.run("import", "items", path)
+    result = office.run_command("import", "items", path)
 
     assert (result.summary, result.stderr) == ("0 created, 0 updated, 0 removed, 3 unchanged.", "")

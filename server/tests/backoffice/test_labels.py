@@ -14,7 +14,7 @@ def pdf_path(tmp_path):
 
 @pytest.fixture
 def generate_labels(office, pdf_path):
-    return lambda *options: office.run("labels", "generate", "--output", pdf_path, *options)
+    return lambda *options: office.run_command("labels", "generate", "--output", pdf_path, *options)
 
 
 def decode_pages(path):
@@ -73,19 +73,24 @@ def test_assigned_codes_are_unused_and_reach_phones(company, phone, generate_lab
 def test_unwritable_output_assigns_no_code(office, company, phone, tmp_path):
     item = company.add_item()
 
-    office.run_refused("labels", "generate", "--assign-codes", "--output", tmp_path / "a" / "b.pdf")
+    office.run_refused_command(
+        "labels", "generate", "--assign-codes", "--output", tmp_path / "a" / "b.pdf"
+    )
 
     assert phone.pull_record("items", item)["qrCode"] is None
 
 
-def test_items_without_a_code_and_missing_glyphs_give_warnings(company, generate_labels):
-    company.add_item(name="Лампа", qr_code="A")
+def test_item_without_code_gives_warning(company, generate_labels):
+    company.add_item(qr_code="A")
     company.add_item()
 
-    warnings = generate_labels().stderr
+    assert "Skipped 1 item without a QR code" in generate_labels().stderr
 
-    assert "Skipped 1 item without a QR code" in warnings
-    assert "The font lacks Л" in warnings
+
+def test_missing_glyph_gives_warning(company, generate_labels):
+    company.add_item(name="Лампа", qr_code="A")
+
+    assert "The font lacks Л" in generate_labels().stderr
 
 
 @pytest.mark.parametrize("options", [["--category", "audio"], ["--code", "a"], ["--event", "E1"]])

@@ -89,7 +89,7 @@ def test_added_punch_closes_the_pair_and_reaches_the_phone(
     add_punch("in", "2025-03-31 08:00")
     cursor = phone.pull_page()["cursor"]
 
-    result = office.run(
+    result = office.run_command(
         "punch", "add", phone.user.email, "out", "2025-03-31 17:00", "--reason=Forgot"
     )
 
@@ -102,10 +102,12 @@ def test_void_punch_stays_on_record_and_stops_counting(office, phone, add_punch,
     punch = add_punch("in", "2025-03-03 09:00")
     cursor = phone.pull_page()["cursor"]
 
-    office.run("punch", "void", punch.id, "--reason", "Day off")
+    office.run_command("punch", "void", punch.id, "--reason", "Day off")
 
     assert export_columns("hours") == []
-    assert office.run("punch", "list", phone.user.email, *MARCH).summary.endswith("void: Day off")
+    assert office.run_command("punch", "list", phone.user.email, *MARCH).summary.endswith(
+        "void: Day off"
+    )
     assert phone.pull_page(cursor)["punches"][0]["deleted"]
 
 
@@ -119,7 +121,9 @@ def test_void_punch_stays_on_record_and_stops_counting(office, phone, add_punch,
     ids=["blank reason", "no time", "future"],
 )
 def test_invalid_correction_is_refused(office, phone, time, reason, message):
-    error = office.run_refused("punch", "add", phone.user.email, "in", time, "--reason", reason)
+    error = office.run_refused_command(
+        "punch", "add", phone.user.email, "in", time, "--reason", reason
+    )
 
     assert message in error
 
@@ -128,4 +132,6 @@ def test_punch_of_another_company_cannot_be_voided(office, other_company):
     fields = {"user_id": other_company.add_user().id, "type": "in", "at": datetime.now(UTC)}
     punch = other_company.add_row(PunchRow, **fields)
 
-    assert "No punch" in office.run_refused("punch", "void", punch.id, "--reason", "Mistake")
+    assert "No punch" in office.run_refused_command(
+        "punch", "void", punch.id, "--reason", "Mistake"
+    )

@@ -63,7 +63,7 @@ def test_found_item_of_cancelled_event_is_not_missing(office, company, phone):
     phone.push_records(
         scanEvents=[build_scan(item, "load", event)], incidents=[build_incident(item, "loss")]
     )
-    office.run("event", "cancel", "E1")
+    office.run_command("event", "cancel", "E1")
 
     phone.push_records(scanEvents=[build_scan(item, "found")])
 

@@ -43,29 +43,29 @@ def test_import_leaves_a_deactivated_account_deactivated(office, company):
 
     office.import_lines("staff", HEADER, f"Renamed,{user.email},crew")
 
-    assert "deactivated" in office.run("user", "list").stdout
+    assert "deactivated" in office.run_command("user", "list").stdout
 
 
 def test_created_user_is_listed(office, email):
-    office.run("user", "create", email.upper(), "--name", "Owen", "--role", "crew")
+    office.run_command("user", "create", email.upper(), "--name", "Owen", "--role", "crew")
 
-    assert office.run("user", "list").summary.split() == ["Owen", email, "crew", "active"]
+    assert office.run_command("user", "list").summary.split() == ["Owen", email, "crew", "active"]
 
 
 def test_taken_email_is_refused(office, other_company):
     email = other_company.add_user().email
 
-    error = office.run_refused("user", "create", email, "--name", "Owen", "--role", "crew")
+    error = office.run_refused_command("user", "create", email, "--name", "Owen", "--role", "crew")
 
     assert error == f"Error: {email} already has an account.\n"
 
 
 def test_deactivation_revokes_tokens_for_good(office, phone, client):
-    office.run("user", "deactivate", phone.user.email)
-    office.run("user", "activate", phone.user.email)
+    office.run_command("user", "deactivate", phone.user.email)
+    office.run_command("user", "activate", phone.user.email)
 
     assert client.get("/sync/pull?since=0", headers=phone.headers).status_code == 401
-    assert office.run("user", "list").summary.endswith(" active")
+    assert office.run_command("user", "list").summary.endswith(" active")
 
 
 def test_set_password_allows_sign_in(office, company, client, monkeypatch):
@@ -73,7 +73,7 @@ def test_set_password_allows_sign_in(office, company, client, monkeypatch):
     password = uuid4().hex
     monkeypatch.setattr("sys.stdin", io.StringIO(f"{password}\n"))
 
-    office.run("user", "set-password", user.email)
+    office.run_command("user", "set-password", user.email)
 
     assert client.post("/auth/login", json={"email": user.email, "password": password}).is_success
 
@@ -81,8 +81,12 @@ def test_set_password_allows_sign_in(office, company, client, monkeypatch):
 def test_short_password_is_refused(office, company, monkeypatch):
     monkeypatch.setattr("sys.stdin", io.StringIO("short\n"))
 
-    assert "8 to 256" in office.run_refused("user", "set-password", company.add_user().email)
+    assert "8 to 256" in office.run_refused_command(
+        "user", "set-password", company.add_user().email
+    )
 
 
 def test_user_of_another_company_is_unknown(office, other_company):
-    assert "No staff" in office.run_refused("user", "deactivate", other_company.add_user().email)
+    assert "No staff" in office.run_refused_command(
+        "user", "deactivate", other_company.add_user().email
+    )

@@ -4,10 +4,10 @@ from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 import pytest
-from sqlmodel import Session
 
 from dev.demo.schedule import SATURDAY_WEEKDAY
 from dev.demo.seed import read_logins, seed_demo_company
+from roadcase.database import open_session
 from roadcase.enums import ItemStatus, LineStage
 
 TIME_ZONE = ZoneInfo("America/Sao_Paulo")
@@ -15,7 +15,7 @@ TIME_ZONE = ZoneInfo("America/Sao_Paulo")
 
 @pytest.fixture(scope="module")
 def demo(engine, settings, client):
-    with Session(engine, expire_on_commit=False) as session:
+    with open_session(engine) as session:
         company = seed_demo_company(session, settings, uuid4(), TIME_ZONE.key, read_logins())
     headers = {"Authorization": f"Bearer {company.users['lead'].token}"}
     return client.get("/sync/pull", headers=headers).json()
@@ -33,13 +33,20 @@ def test_each_login_signs_in_with_its_role(client, login):
     assert response.json()["user"]["role"] == login.role
 
 
-def test_catalogue_has_every_status_code_type_and_nested_case(demo):
-    items = demo["items"]
+def test_catalogue_has_about_1200_items(demo):
+    assert 1100 < len(demo["items"]) < 1300
 
-    assert 1100 < len(items) < 1300
-    assert {item["status"] for item in items} == set(ItemStatus)
-    assert any(item["qrCode"] and item["nfcUid"] and item["rfidEpc"] for item in items)
-    assert any(item["isCase"] and item["caseId"] for item in items)
+
+def test_catalogue_has_every_status(demo):
+    assert {item["status"] for item in demo["items"]} == set(ItemStatus)
+
+
+def test_catalogue_has_item_with_every_code_type(demo):
+    assert any(item["qrCode"] and item["nfcUid"] and item["rfidEpc"] for item in demo["items"])
+
+
+def test_catalogue_has_nested_case(demo):
+    assert any(item["isCase"] and item["caseId"] for item in demo["items"])
 
 
 def test_lines_cover_every_stage(demo):
@@ -53,17 +60,20 @@ def test_no_item_is_on_two_unfinished_jobs(demo):
     assert max(Counter(item_ids).values()) == 1
 
 
-def test_events_include_overnight_today_and_saturday(demo):
+def test_events_include_overnight_event_today(demo):
     today = datetime.now(TIME_ZONE).date()
-    periods = [
-        (parse_local_time(event["startAt"]), parse_local_time(event["endAt"]))
-        for event in demo["events"]
-    ]
 
-    assert any(start.date() == today < end.date() for start, end in periods)
     assert any(
-        start.weekday() == SATURDAY_WEEKDAY and start.date() >= today for start, _ in periods
+        parse_local_time(event["startAt"]).date() == today < parse_local_time(event["endAt"]).date()
+        for event in demo["events"]
     )
+
+
+def test_events_include_upcoming_saturday(demo):
+    today = datetime.now(TIME_ZONE).date()
+    starts = [parse_local_time(event["startAt"]) for event in demo["events"]]
+
+    assert any(start.weekday() == SATURDAY_WEEKDAY and start.date() >= today for start in starts)
 
 
 def test_one_past_event_has_gear_still_out(demo):

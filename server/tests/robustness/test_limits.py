@@ -10,7 +10,6 @@ from roadcase.main import MAX_BODY_BYTES_BY_PATH
 from roadcase.sync.results import RECORD_FIELDS
 from roadcase.sync.schemas import MAX_OPERATION_COUNT, MAX_RECORD_COUNT, Operation
 from roadcase.wire import MAX_CODE_LENGTH, MAX_NAME_LENGTH
-from tests.sync.phone import Phone
 from tests.sync.records import build_incident, build_item, build_punch, build_record
 
 # Over the 40 worker threads plus the pool of connections.
@@ -44,11 +43,6 @@ def post_oversized_body(app, path, headers):
             )
 
     return asyncio.run(post_body()), read_bytes
-
-
-@pytest.fixture
-def phone(client, company):
-    return Phone(client, company, company.add_user())
 
 
 @pytest.mark.parametrize(("path", "max_bytes"), ROUTE_LIMITS)

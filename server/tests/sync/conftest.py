@@ -12,11 +12,6 @@ def create_phone(client, company):
 
 
 @pytest.fixture
-def phone(create_phone):
-    return create_phone()
-
-
-@pytest.fixture
 def item(company):
     return company.add_item()
 

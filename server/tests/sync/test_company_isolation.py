@@ -1,6 +1,5 @@
 import pytest
 
-from tests.sync.phone import Phone
 from tests.sync.records import (
     build_assignment,
     build_attendance,
@@ -14,11 +13,6 @@ from tests.sync.records import (
     build_scan,
     format_time,
 )
-
-
-@pytest.fixture
-def other_phone(client, other_company):
-    return Phone(client, other_company, other_company.add_user())
 
 
 @pytest.mark.parametrize(

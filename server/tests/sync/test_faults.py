@@ -70,7 +70,7 @@ def test_server_killed_during_push_stores_nothing_and_retry_stores_everything_on
         )
         push = executor.submit(interrupted_phone.post_operations, *operations)
         wait_until(lambda: push.done() or count_lock_waiters(engine))
-        server.kill()
+        server.kill_processes()
         assert isinstance(push.exception(), httpx2.TransportError)
     assert list_scans() == []
 

@@ -7,7 +7,6 @@ from dev.waiting import wait_until
 from roadcase.database import POOL_SIZE
 from roadcase.sync import push, push_queue
 from tests.sync.connections import count_lock_waiters
-from tests.sync.phone import Phone
 from tests.sync.records import (
     build_incident,
     build_item,
@@ -177,9 +176,7 @@ def test_push_returns_503_behind_slow_push(phone, company, engine, monkeypatch):
     assert (response.status_code, response.json()["code"]) == (503, "company_busy")
 
 
-def test_lock_of_one_company_does_not_block_another(client, company, other_company):
-    other_phone = Phone(client, other_company, other_company.add_user())
-
+def test_lock_of_one_company_does_not_block_another(company, other_phone):
     with company.begin_write():
         response = other_phone.post_operations(build_record(punches=[build_punch()]))
 

@@ -1,9 +1,9 @@
 import subprocess
 
 from fastapi.testclient import TestClient
-from sqlmodel import Session
 
 from dev.temporary_database import create_temporary_database
+from roadcase.database import open_session
 from roadcase.main import create_app
 from roadcase.sync.reset import reset_sync
 from tests.factories import CompanyFactory
@@ -39,7 +39,7 @@ def test_phone_converges_after_restore_of_older_dump(settings, mailer):
         app.state.engine.dispose()
 
         subprocess.run(["pg_restore", "--clean", "--dbname", database_url], input=dump, check=True)
-        with Session(app.state.engine) as session, session.begin():
+        with open_session(app.state.engine) as session, session.begin():
             reset_sync(session, company.id)
         results = phone.push_operations(dumped, queued)
 

@@ -1,7 +1,7 @@
 from sqlalchemy import text
 
 from roadcase.backoffice.companies import CompanyScope
-from roadcase.backoffice.events import find_event_id
+from roadcase.backoffice.event_index import find_event_id
 from roadcase.backoffice.periods import Period
 from roadcase.backoffice.tables.writer import ExportTable
 

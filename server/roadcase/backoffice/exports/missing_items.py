@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlalchemy import text
 
 from roadcase.backoffice.companies import CompanyScope
-from roadcase.backoffice.events import find_event_id
+from roadcase.backoffice.event_index import find_event_id
 from roadcase.backoffice.tables.writer import ExportTable
 
 HEADERS = ("reason", "name", "category", "code", "event", "job", "due", "last_seen", "last_seen_by")

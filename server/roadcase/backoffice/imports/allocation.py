@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlmodel import col, select
 
 from roadcase.backoffice.companies import CompanyScope
-from roadcase.backoffice.events import get_reference
+from roadcase.backoffice.event_index import get_reference
 from roadcase.backoffice.imports.event_lines import EventLines
 from roadcase.backoffice.imports.pick_list_rows import Demand, EventRequest
 from roadcase.enums import LineStage
@@ -122,7 +122,7 @@ def allocate_units(
             "already on this list": listed_count,
         }
         details = "".join(f"; {count} {reason}" for reason, count in reasons.items() if count)
-        demand.row.report(
+        demand.row.report_problem(
             "quantity",
             f"{demand.quantity} {demand.units.name} needed, {available_count} free "
             f"({total_count} owned{details}).",

@@ -49,19 +49,19 @@ def read_event_values(
     """Return the row's valid, non-blank values by `EventRow` field."""
     start_at, end_at = read_period(row, stored_event, time_zone, date_order)
     values: dict[str, object] = {
-        "name": row.read("name", parse_name, is_required=stored_event is None),
+        "name": row.parse_cell("name", parse_name, is_required=stored_event is None),
         "start_at": start_at,
         "end_at": end_at,
-        "venue_name": row.read("venue", parse_name),
-        "address": row.read("address", parse_long_text),
-        "reference_point": row.read("reference_point", parse_long_text),
-        "lat": row.read("latitude", parse_latitude),
-        "lng": row.read("longitude", parse_longitude),
-        "status": row.read("status", partial(parse_choice, EventStatus)),
+        "venue_name": row.parse_cell("venue", parse_name),
+        "address": row.parse_cell("address", parse_long_text),
+        "reference_point": row.parse_cell("reference_point", parse_long_text),
+        "lat": row.parse_cell("latitude", parse_latitude),
+        "lng": row.parse_cell("longitude", parse_longitude),
+        "status": row.parse_cell("status", partial(parse_choice, EventStatus)),
     }
     if ("latitude" in row.cells) != ("longitude" in row.cells):
         blank_column = "longitude" if "latitude" in row.cells else "latitude"
-        row.report(blank_column, "give both coordinates or neither.")
+        row.report_problem(blank_column, "give both coordinates or neither.")
     return {name: value for name, value in values.items() if value is not None}
 
 
@@ -79,7 +79,7 @@ def read_period(
         start_at = start_at if "start" in row.cells else stored_event.start_at
         end_at = end_at if "end" in row.cells else stored_event.end_at
     if start_at and end_at and end_at <= start_at:
-        row.report(
+        row.report_problem(
             "end",
             f"the end, {end_at.astimezone(time_zone):%Y-%m-%d %H:%M}, is not after "
             f"the start, {start_at.astimezone(time_zone):%Y-%m-%d %H:%M}.",
@@ -91,7 +91,7 @@ def read_date_time(
     row: Row, column: str, is_required: bool, date_order: DateOrder | None
 ) -> DateTimeValue | None:
     time_text = row.cells.get(f"{column}_time", "")
-    return row.read(
+    return row.parse_cell(
         column,
         lambda text: parse_date_time(f"{text} {time_text}", date_order),
         is_required=is_required or bool(time_text),
@@ -104,5 +104,5 @@ def convert_cell_to_utc(
     try:
         return convert_to_utc(cell.value, time_zone) if cell else None
     except CellValueError as error:
-        row.report(column, str(error))
+        row.report_problem(column, str(error))
         return None

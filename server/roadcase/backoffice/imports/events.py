@@ -9,7 +9,7 @@ from sqlmodel import col, delete, select
 from roadcase.backoffice.batches import begin_batches
 from roadcase.backoffice.codes import check_not_rounded
 from roadcase.backoffice.companies import CompanyScope
-from roadcase.backoffice.events import EventIndex
+from roadcase.backoffice.event_index import EventIndex
 from roadcase.backoffice.imports.event_rows import EVENT_FORMAT, read_event_values
 from roadcase.backoffice.imports.run import (
     ImportOptions,
@@ -57,8 +57,11 @@ def plan_events(scope: CompanyScope, rows: list[Row], options: ImportOptions) ->
     report = ImportReport()
     changes: list[EventChange] = []
     row_number_by_key: dict[str, int] = {}
-    for row in options.track(rows, "Checking"):
-        reference, event = row.read("reference", read_reference, is_required=True) or (None, None)
+    for row in options.track_progress(rows, "Checking"):
+        reference, event = row.parse_cell("reference", read_reference, is_required=True) or (
+            None,
+            None,
+        )
         values = read_event_values(row, event, scope.time_zone, options.date_order)
         stored_crew_ids = crew_ids_by_event_id[event.id] if event else set()
         crew_ids = read_crew_ids(row, user_by_email, report) or stored_crew_ids
@@ -75,7 +78,7 @@ def plan_events(scope: CompanyScope, rows: list[Row], options: ImportOptions) ->
         label = f"{reference} {values.get('name', '')}".rstrip()
         if report.add_outcome(label, event is None, changed_fields):
             changes.append(EventChange(event, values, crew_ids))
-    return ImportPlan(report, partial(write_events, scope, changes, options.track))
+    return ImportPlan(report, partial(write_events, scope, changes, options.track_progress))
 
 
 def load_crew_ids(scope: CompanyScope) -> defaultdict[UUID, set[UUID]]:
@@ -90,10 +93,10 @@ def load_crew_ids(scope: CompanyScope) -> defaultdict[UUID, set[UUID]]:
 
 def read_crew_ids(row: Row, user_by_email: dict[str, UserRow], report: ImportReport) -> set[UUID]:
     crew_ids = set()
-    for email in row.read("crew", split_emails) or []:
+    for email in row.parse_cell("crew", split_emails) or []:
         user = user_by_email.get(email.lower())
         if user is None:
-            row.report("crew", f"no staff member has the email {email!r}.")
+            row.report_problem("crew", f"no staff member has the email {email!r}.")
             continue
         if not user.is_active:
             report.warnings.append(f"Row {row.number}: {user.email} is deactivated.")
@@ -101,8 +104,10 @@ def read_crew_ids(row: Row, user_by_email: dict[str, UserRow], report: ImportRep
     return crew_ids
 
 
-def write_events(scope: CompanyScope, changes: list[EventChange], track: ProgressTracker) -> None:
-    for write, batch in begin_batches(scope, changes, ["events", "event_crew"], track):
+def write_events(
+    scope: CompanyScope, changes: list[EventChange], track_progress: ProgressTracker
+) -> None:
+    for write, batch in begin_batches(scope, changes, ["events", "event_crew"], track_progress):
         # Phones get an archived event back when its end changes.
         restored_ids = [
             event.id

@@ -27,7 +27,7 @@ def match_by_identity(entries: list[ItemEntry], catalogue: Catalogue) -> None:
         first_row_number = row_number_by_item_id.setdefault(entry.item_id, entry.row.number)
         if first_row_number != entry.row.number:
             label = catalogue.items[entry.item_id].label
-            entry.row.report(None, f"{label} is also the item of row {first_row_number}.")
+            entry.row.report_problem(None, f"{label} is also the item of row {first_row_number}.")
 
 
 def find_code_holders(code: str, catalogue: Catalogue) -> list[UUID]:
@@ -52,7 +52,7 @@ def choose_candidate(
         f"{column} belongs to {catalogue.items[candidates[0]].label}"
         for column, candidates in candidates_by_column.items()
     )
-    entry.row.report(None, f"the row matches two items: {matches}.")
+    entry.row.report_problem(None, f"the row matches two items: {matches}.")
     return first_candidates[0]
 
 

@@ -40,7 +40,7 @@ class ItemEntry:
 
 
 def read_item_entries(
-    rows: list[Row], catalogue: Catalogue, track: ProgressTracker
+    rows: list[Row], catalogue: Catalogue, track_progress: ProgressTracker
 ) -> list[ItemEntry]:
     stored_codes = catalogue.code_index.item_id_by_code
 
@@ -55,16 +55,16 @@ def read_item_entries(
     entries = [
         ItemEntry(
             row,
-            row.read("name", parse_name),
-            row.read("category", parse_category),
+            row.parse_cell("name", parse_name),
+            row.parse_cell("category", parse_category),
             {
                 column: code
                 for column, parse in parsers.items()
-                if (code := row.read(column, parse))
+                if (code := row.parse_cell(column, parse))
                 and check_first_use(row, column, code, row_number_by_code)
             },
         )
-        for row in track(rows, "Checking")
+        for row in track_progress(rows, "Checking")
     ]
     # A file that lists both 004170 and 4170 kept its zeros, so these are two items.
     leading_zeros = LeadingZeroIndex(stored_codes.keys() - row_number_by_code.keys())
@@ -74,5 +74,5 @@ def read_item_entries(
                 if code not in stored_codes:
                     leading_zeros.check_value(code)
             except CellValueError as error:
-                entry.row.report(column, str(error))
+                entry.row.report_problem(column, str(error))
     return entries

@@ -43,7 +43,7 @@ def import_items(scope: CompanyScope, path: Path, options: ImportOptions) -> Imp
 
 def plan_items(scope: CompanyScope, rows: list[Row], options: ImportOptions) -> ImportPlan:
     catalogue = load_catalogue(scope)
-    entries = read_item_entries(rows, catalogue, options.track)
+    entries = read_item_entries(rows, catalogue, options.track_progress)
     report = ImportReport()
 
     match_by_identity(entries, catalogue)
@@ -72,7 +72,7 @@ def plan_items(scope: CompanyScope, rows: list[Row], options: ImportOptions) -> 
     changed_items = [
         item for item in items.values() if add_outcome(report, item, catalogue.items.get(item.id))
     ]
-    return ImportPlan(report, partial(write_items, scope, changed_items, options.track))
+    return ImportPlan(report, partial(write_items, scope, changed_items, options.track_progress))
 
 
 def assign_new_ids(entries: list[ItemEntry]) -> None:
@@ -93,7 +93,7 @@ def read_case_ids(entries: list[ItemEntry], catalogue: Catalogue) -> dict[int, U
     for entry in entries:
         if entry.row.cells.get("case_code", "").lower() == NO_CASE:
             case_ids[entry.row.number] = None
-        elif case_id := entry.row.read("case_code", code_index.get_item_id):
+        elif case_id := entry.row.parse_cell("case_code", code_index.get_item_id):
             case_ids[entry.row.number] = case_id
     return case_ids
 
@@ -125,9 +125,9 @@ def build_item(entry: ItemEntry, catalogue: Catalogue, report: ImportReport) -> 
 def check_new_item(entry: ItemEntry) -> None:
     cells = entry.row.cells
     if "name" not in cells:
-        entry.row.report("name", "a new item needs a name.")
+        entry.row.report_problem("name", "a new item needs a name.")
     elif cells.keys() <= {"name", "id"} or TOTAL_LABEL.fullmatch(cells["name"]):
-        entry.row.report(
+        entry.row.report_problem(
             None,
             f"{cells['name']!r} looks like a heading or a total. "
             "Remove the row, or give the item a category or a code.",
@@ -147,7 +147,7 @@ def check_case_cycles(entries: list[ItemEntry], items: dict[UUID, CatalogueItem]
             cycle = path[path.index(item_id) :]
             row = next(row_by_item_id[case_id] for case_id in cycle if case_id in row_by_item_id)
             cases = format_list(items[case_id].label for case_id in cycle)
-            row.report("case_code", f"a case cannot contain itself: {cases}.")
+            row.report_problem("case_code", f"a case cannot contain itself: {cases}.")
 
 
 def add_outcome(report: ImportReport, item: CatalogueItem, stored: CatalogueItem | None) -> bool:
@@ -159,7 +159,9 @@ def add_outcome(report: ImportReport, item: CatalogueItem, stored: CatalogueItem
     return report.add_outcome(item.label, stored is None, changed_fields)
 
 
-def write_items(scope: CompanyScope, items: list[CatalogueItem], track: ProgressTracker) -> None:
-    for write, batch in begin_batches(scope, items, ["items", "item_codes"], track):
+def write_items(
+    scope: CompanyScope, items: list[CatalogueItem], track_progress: ProgressTracker
+) -> None:
+    for write, batch in begin_batches(scope, items, ["items", "item_codes"], track_progress):
         write.execute_sql(UPSERT_ITEMS, rows=encode_rows(batch))
         record_item_codes(write, [item.id for item in batch])

@@ -11,7 +11,7 @@ from roadcase.backoffice.batches import begin_batches
 from roadcase.backoffice.catalogue import load_catalogue
 from roadcase.backoffice.companies import CompanyScope
 from roadcase.backoffice.errors import format_count, format_list
-from roadcase.backoffice.events import EventIndex, get_reference
+from roadcase.backoffice.event_index import EventIndex, get_reference
 from roadcase.backoffice.imports.allocation import Bookings, allocate_units, list_stored_items
 from roadcase.backoffice.imports.event_lines import EventLines, Line, is_removable
 from roadcase.backoffice.imports.pick_list_rows import (
@@ -63,7 +63,7 @@ def plan_pick_list(scope: CompanyScope, rows: list[Row], options: ImportOptions)
             changes.extend(plan_new_lines(request.event, lines, report))
             changes.extend(plan_dropped_lines(request, lines, report))
             report.warnings.extend(describe_conflicts(request.event, lines, bookings))
-    return ImportPlan(report, partial(write_lines, scope, changes, options.track))
+    return ImportPlan(report, partial(write_lines, scope, changes, options.track_progress))
 
 
 def load_lines(scope: CompanyScope, events: list[EventRow]) -> defaultdict[UUID, list[Line]]:
@@ -116,7 +116,7 @@ def plan_dropped_lines(
             scanned_labels.append(label)
     # A row with an error lists nothing, which would make its lines look dropped.
     if loaded_labels and not request.has_errors:
-        request.first_row.report(
+        request.first_row.report_problem(
             None,
             f"{reference} cannot lose {format_count(len(loaded_labels), 'loaded line')}, because "
             f"the gear is out: {format_list(sorted(loaded_labels))}. List it again or return it.",
@@ -148,6 +148,8 @@ def describe_conflicts(event: EventRow, lines: EventLines, bookings: Bookings) -
     return warnings
 
 
-def write_lines(scope: CompanyScope, changes: list[LineChange], track: ProgressTracker) -> None:
-    for write, batch in begin_batches(scope, changes, ["pick_lines"], track):
+def write_lines(
+    scope: CompanyScope, changes: list[LineChange], track_progress: ProgressTracker
+) -> None:
+    for write, batch in begin_batches(scope, changes, ["pick_lines"], track_progress):
         write.execute_sql(UPSERT_LINES, rows=encode_rows(batch))

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from roadcase.backoffice.catalogue import Catalogue
 from roadcase.backoffice.errors import format_list
-from roadcase.backoffice.events import EventIndex, get_reference
+from roadcase.backoffice.event_index import EventIndex, get_reference
 from roadcase.backoffice.imports.run import ImportOptions
 from roadcase.backoffice.tables.cells import get_match_key, parse_quantity
 from roadcase.backoffice.tables.table import Row, TableFormat
@@ -83,32 +83,36 @@ class PickListReader:
         reference = options.event_reference
         default_event = self.event_index.get_event(reference) if reference else None
         requests: dict[UUID, EventRequest] = {}
-        for row in options.track(rows, "Checking"):
-            event = row.read("event", self.event_index.get_event, is_required=not default_event)
+        for row in options.track_progress(rows, "Checking"):
+            event = row.parse_cell(
+                "event", self.event_index.get_event, is_required=not default_event
+            )
             event = event if "event" in row.cells else default_event
             if event is None:
                 continue
             if event.id not in requests:
                 requests[event.id] = EventRequest(event, row)
                 if event.is_cancelled:
-                    row.report("event", f"{get_reference(event)} is cancelled.")
+                    row.report_problem("event", f"{get_reference(event)} is cancelled.")
             problem_count = len(row.problems)
             self.read_row(row, requests[event.id])
             requests[event.id].has_errors |= len(row.problems) > problem_count
         return sorted(requests.values(), key=lambda request: request.event.start_at)
 
     def read_row(self, row: Row, request: EventRequest) -> None:
-        quantity = row.read("quantity", parse_quantity)
+        quantity = row.parse_cell("quantity", parse_quantity)
         if "code" in row.cells:
-            item_id = row.read("code", self.catalogue.code_index.get_item_id)
+            item_id = row.parse_cell("code", self.catalogue.code_index.get_item_id)
             if quantity is not None and quantity > 1:
-                row.report("quantity", f"a code names one item. Remove it to get {quantity} units.")
+                row.report_problem(
+                    "quantity", f"a code names one item. Remove it to get {quantity} units."
+                )
             elif item_id is not None and quantity != 0:
                 request.item_ids.append(item_id)
         elif "name" in row.cells:
             self.read_demand(row, quantity, request)
         else:
-            row.report(None, "give a code, or a name and a quantity.")
+            row.report_problem(None, "give a code, or a name and a quantity.")
 
     def read_demand(self, row: Row, quantity: int | None, request: EventRequest) -> None:
         name = get_match_key(row.cells["name"])
@@ -117,7 +121,7 @@ class PickListReader:
         if match and "quantity" not in row.cells and name not in self.unit_ids_by_name:
             quantity, name = int(match[1]), match[2]
         if name not in self.unit_ids_by_name:
-            row.report("name", f"no item is named {row.cells['name']!r}.")
+            row.report_problem("name", f"no item is named {row.cells['name']!r}.")
             return
         ids_by_category = self.unit_ids_by_name[name]
         only_category = next(iter(ids_by_category)) if len(ids_by_category) == 1 else ""
@@ -125,13 +129,15 @@ class PickListReader:
         if category not in ids_by_category:
             items = [self.catalogue.items[unit_ids[0]] for unit_ids in ids_by_category.values()]
             categories = format_list(item.category for item in items)
-            row.report("category", f"give the category of {items[0].name}: {categories}.")
+            row.report_problem("category", f"give the category of {items[0].name}: {categories}.")
             return
         kind = (name, category)
         if kind not in self.units_by_kind:
             self.units_by_kind[kind] = build_units(ids_by_category[category], self.catalogue)
         units = self.units_by_kind[kind]
         if quantity is None and "quantity" not in row.cells and len(units.ids) > 1:
-            row.report("quantity", f"say how many of the {len(units.ids)} {units.name} to list.")
+            row.report_problem(
+                "quantity", f"say how many of the {len(units.ids)} {units.name} to list."
+            )
         demand = request.demands.setdefault(kind, Demand(row, units))
         demand.quantity += 1 if quantity is None else quantity

@@ -26,7 +26,7 @@ class ImportOptions:
     date_order: DateOrder | None = None
     # The event of pick list rows that name none.
     event_reference: str | None = None
-    track: ProgressTracker = track_silently
+    track_progress: ProgressTracker = track_silently
 
 
 @dataclass
@@ -113,5 +113,5 @@ def check_first_use(row: Row, column: str, value: str, row_numbers: dict[str, in
     """Report an error and return False if `row_numbers` has `value` on an earlier row."""
     first_row_number = row_numbers.setdefault(value, row.number)
     if first_row_number != row.number:
-        row.report(column, f"{row.cells[column]!r} is also in row {first_row_number}.")
+        row.report_problem(column, f"{row.cells[column]!r} is also in row {first_row_number}.")
     return first_row_number == row.number

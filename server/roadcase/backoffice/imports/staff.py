@@ -40,7 +40,8 @@ def parse_role(text: str) -> Role:
 
 def plan_staff(scope: CompanyScope, rows: list[Row], options: ImportOptions) -> ImportPlan:
     emails = [
-        row.read("email", parse_email, is_required=True) for row in options.track(rows, "Checking")
+        row.parse_cell("email", parse_email, is_required=True)
+        for row in options.track_progress(rows, "Checking")
     ]
     # An email identifies one account on the whole server, so this reads every company.
     query = select(UserRow).where(col(UserRow.email) == any_(literal(emails, ARRAY(Text))))
@@ -54,22 +55,24 @@ def plan_staff(scope: CompanyScope, rows: list[Row], options: ImportOptions) -> 
         is_new = email is not None and stored_user is None
         cells: dict[str, object] = {
             "email": email,
-            "name": row.read("name", parse_name, is_required=is_new),
-            "role": row.read("role", parse_role, is_required=is_new),
+            "name": row.parse_cell("name", parse_name, is_required=is_new),
+            "role": row.parse_cell("role", parse_role, is_required=is_new),
         }
         if email is None or not check_first_use(row, "email", email, row_number_by_email):
             continue
         if stored_user and stored_user.company_id != scope.company_id:
-            row.report("email", f"{email} has an account at another company.")
+            row.report_problem("email", f"{email} has an account at another company.")
         if stored_user and not stored_user.is_active:
             report.warnings.append(f"Row {row.number}: {email} stays deactivated.")
         values = {name: value for name, value in cells.items() if value is not None}
         if report.add_outcome(email, is_new, find_changed_fields(stored_user, values)):
             changes.append((stored_user, values))
-    return ImportPlan(report, partial(write_staff, scope, changes, options.track))
+    return ImportPlan(report, partial(write_staff, scope, changes, options.track_progress))
 
 
-def write_staff(scope: CompanyScope, changes: list[UserChange], track: ProgressTracker) -> None:
-    for write, batch in begin_batches(scope, changes, ["users"], track):
+def write_staff(
+    scope: CompanyScope, changes: list[UserChange], track_progress: ProgressTracker
+) -> None:
+    for write, batch in begin_batches(scope, changes, ["users"], track_progress):
         for stored_user, values in batch:
             save_row(write, UserRow, stored_user, values)

@@ -10,7 +10,7 @@ from sqlmodel import col, select
 from roadcase.backoffice.catalogue import CatalogueItem, load_catalogue
 from roadcase.backoffice.companies import CompanyScope
 from roadcase.backoffice.errors import BackOfficeError
-from roadcase.backoffice.events import find_event_id
+from roadcase.backoffice.event_index import find_event_id
 from roadcase.backoffice.imports.items import write_items
 from roadcase.backoffice.progress import track_silently
 from roadcase.backoffice.tables.cells import get_match_key

@@ -49,23 +49,25 @@ class Row:
     cells: dict[str, str]
     problems: list[RowProblem]
 
-    def report(self, column: str | None, message: str) -> None:
+    def report_problem(self, column: str | None, message: str) -> None:
         self.problems.append(RowProblem(self.number, column, message))
 
-    def read(self, column: str, parse: Callable[[str], T], is_required: bool = False) -> T | None:
+    def parse_cell(
+        self, column: str, parse: Callable[[str], T], is_required: bool = False
+    ) -> T | None:
         """Return the parsed cell, or None if it is blank or invalid."""
         text = self.cells.get(column)
         if text is None:
             if is_required:
-                self.report(column, "the cell is empty.")
+                self.report_problem(column, "the cell is empty.")
             return None
         if SPREADSHEET_ERROR.fullmatch(text):
-            self.report(column, f"the cell holds the spreadsheet error {text}.")
+            self.report_problem(column, f"the cell holds the spreadsheet error {text}.")
             return None
         try:
             return parse(text)
         except CellValueError as error:
-            self.report(column, str(error))
+            self.report_problem(column, str(error))
             return None
 
 
@@ -143,6 +145,8 @@ def read_body(rows: NumberedRows, headers: list[str], columns: list[str | None])
             )
         row = Row(row_number, cells, table.problems)
         if any(text.strip() for text in texts[len(headers) :]):
-            row.report(None, "more cells than headers. Put quotes around text with a separator.")
+            row.report_problem(
+                None, "more cells than headers. Put quotes around text with a separator."
+            )
         table.rows.append(row)
     return table
