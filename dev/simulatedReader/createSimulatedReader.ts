@@ -37,6 +37,8 @@ interface SimulatedConditions extends FirmwareEnvironment {
 export interface SimulatedReaderState extends SimulatedConditions {
   isConnected: boolean;
   isInventoryRunning: boolean;
+  /** All tag reads sent so far, repeats included. */
+  sentReadCount: number;
   /** Null until the host has set it on this connection. */
   powerDbm: number | null;
 }
@@ -79,6 +81,7 @@ export function createSimulatedReader(): SimulatedReader {
     permission: 'granted',
     isConnected: false,
     isInventoryRunning: false,
+    sentReadCount: 0,
     powerDbm: null,
   }));
   let link: { firmware: Firmware; handlers: BleConnectionHandlers } | null = null;
@@ -113,6 +116,7 @@ export function createSimulatedReader(): SimulatedReader {
           handlers.onNotification(Uint8Array.from(chunk)),
         ),
       (isInventoryRunning) => store.setState({ isInventoryRunning }),
+      (readCount) => store.setState(({ sentReadCount }) => ({ sentReadCount: sentReadCount + readCount })),
     );
     link = { firmware, handlers };
     store.setState({ isConnected: true });

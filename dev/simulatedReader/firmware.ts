@@ -51,6 +51,7 @@ export function createFirmware(
   getEnvironment: () => FirmwareEnvironment,
   sendFrame: (bytes: Uint8Array) => void,
   onInventoryChange: (isRunning: boolean) => void,
+  onRound: (readCount: number) => void,
 ): Firmware {
   const registers = new Map<number, number>();
   const getRegister = (address: number): number => registers.get(address) ?? 0;
@@ -89,6 +90,7 @@ export function createFirmware(
       ? splitIntoChunks(reads, TAGS_PER_COMPACT_PACKET).map(encodeCompactTagPacket)
       : reads.map(encodeNormalTagPacket);
     packets.forEach(sendPacket);
+    onRound(reads.length);
   }
 
   function setInventoryRunning(isRunning: boolean): void {
