@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 
@@ -19,7 +19,7 @@ const LABEL_PATH = MODULE_ROWS.flatMap((row, y) =>
 ).join('');
 
 /** What the fake camera sees: a label in a dark room. */
-export function LabelScene({ isLit }: { isLit: boolean }): ReactElement {
+export const LabelScene = memo(function LabelScene({ isLit }: { isLit: boolean }): ReactElement {
   return (
     <View testID="camera-preview" style={[StyleSheet.absoluteFill, styles.scene]}>
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
@@ -38,6 +38,6 @@ export function LabelScene({ isLit }: { isLit: boolean }): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ scene: { alignItems: 'center', justifyContent: 'center' } });

@@ -13,10 +13,11 @@ export interface CaseContent {
 }
 
 /** Everything in the case, each nested case followed by its own contents. */
-export function listCaseContents(view: RecordView, caseId: string): CaseContent[] {
+export function listCaseContents(view: RecordView, caseId: string, { isSorted = true } = {}): CaseContent[] {
   const contents: CaseContent[] = [];
   const addChildren = (parentId: string, depth: number): void => {
-    for (const item of sortByItemName(view.getCaseItems(parentId), (child) => child)) {
+    const children = view.getCaseItems(parentId);
+    for (const item of isSorted ? sortByItemName(children, (child) => child) : children) {
       // An item has one parent, so a cycle can only lead back to the root.
       if (item.id === caseId) continue;
       contents.push({ item, depth });

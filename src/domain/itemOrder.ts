@@ -1,4 +1,4 @@
-import { foldText } from '../shared/utils/foldText';
+import { createTextFolder, foldText } from '../shared/utils/foldText';
 import { getDisplayCode } from './codes';
 import type { Item } from './records';
 
@@ -7,41 +7,33 @@ export function compareText(left: string, right: string): number {
   return left < right ? -1 : 1;
 }
 
-function getSortKey(item: Item, foldedName: string): string {
-  return `${foldedName}\n${getDisplayCode(item) ?? item.id}`;
-}
+const getSortCode = (item: Item): string => getDisplayCode(item) ?? item.id;
 
 /** The order of `sortByItemName`, for a few comparisons. */
 export function compareItemNames(left: Item, right: Item): number {
-  return compareText(getSortKey(left, foldText(left.name)), getSortKey(right, foldText(right.name)));
+  return (
+    compareText(foldText(left.name), foldText(right.name)) ||
+    compareText(getSortCode(left), getSortCode(right))
+  );
 }
 
-/** Sorts by name, then code. Compares keys, because `localeCompare` makes a native call per pair on Hermes. */
+/**
+ * Sorts by name, then code. Many units share a name, so it sorts the names and then each name's units. It avoids
+ * `localeCompare`, which makes a native call per pair on Hermes.
+ */
 export function sortByItemName<Row>(rows: readonly Row[], getItem: (row: Row) => Item): Row[] {
-  const nameKeys = new Map<string, string>();
-  return rows
-    .map((row) => {
-      const item = getItem(row);
-      const nameKey = nameKeys.get(item.name) ?? foldText(item.name);
-      nameKeys.set(item.name, nameKey);
-      return { row, key: getSortKey(item, nameKey) };
-    })
-    .sort((left, right) => compareText(left.key, right.key))
-    .map(({ row }) => row);
-}
-
-/** Merges two lists that are each sorted by `compare`. On a tie, the row of `left` comes first. */
-export function mergeSorted<Row>(
-  left: readonly Row[],
-  right: readonly Row[],
-  compare: (left: Row, right: Row) => number,
-): Row[] {
-  const merged: Row[] = [];
-  let rightIndex = 0;
-  for (const row of left) {
-    for (let next = right[rightIndex]; next && compare(next, row) < 0; next = right[++rightIndex])
-      merged.push(next);
-    merged.push(row);
+  const foldName = createTextFolder();
+  const unitsByName = new Map<string, { row: Row; code: string }[]>();
+  for (const row of rows) {
+    const item = getItem(row);
+    const name = foldName(item.name);
+    const unit = { row, code: getSortCode(item) };
+    const units = unitsByName.get(name);
+    if (units) units.push(unit);
+    else unitsByName.set(name, [unit]);
   }
-  return merged.concat(right.slice(rightIndex));
+  return Array.from(unitsByName.keys())
+    .sort()
+    .flatMap((name) => unitsByName.get(name)?.sort((left, right) => compareText(left.code, right.code)) ?? [])
+    .map(({ row }) => row);
 }

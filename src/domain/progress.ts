@@ -48,6 +48,8 @@ export function getCaseProgress(
   caseId: string,
   stage: CheckStage,
 ): Progress {
-  const lines = listCaseContents(view, caseId).flatMap(({ item }) => view.getLine(eventId, item.id) ?? []);
+  const lines = listCaseContents(view, caseId, { isSorted: false }).flatMap(
+    ({ item }) => view.getLine(eventId, item.id) ?? [],
+  );
   return getProgress(countStages(lines), stage);
 }

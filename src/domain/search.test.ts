@@ -38,6 +38,26 @@ it('follows renamed, added and removed items', () => {
   expect(searchIds('', view)).toEqual(['lamp', 'wash', 'top-12', 'cable']);
 });
 
+it("returns an item's current record after its status changes", () => {
+  const view = createView({ items: ITEMS });
+  searchIds('', view);
+  view.applyChanges({ saved: { items: [{ ...view.getItem('wash')!, status: 'out' }] }, removedIds: {} });
+  expect(searchItems(view, 'wash').map(({ status }) => status)).toEqual(['out']);
+});
+
+it.each([
+  ['name', 'Beef stand'],
+  ['category', 'Beef'],
+  ['qrCode', 'BEEF-1'],
+  ['nfcUid', '04BEEF'],
+  ['rfidEpc', 'E280BEEF'],
+])("follows a change of an item's %s", (field, value) => {
+  const view = createView({ items: ITEMS });
+  searchIds('beef', view);
+  view.applyChanges({ saved: { items: [{ ...view.getItem('wash')!, [field]: value }] }, removedIds: {} });
+  expect(searchIds('beef', view)).toEqual(['wash']);
+});
+
 it('filters a given list in its own order', () => {
   expect(filterItems([...ITEMS].reverse(), 'TOP audio').map(({ id }) => id)).toEqual(['top-8', 'top-12']);
 });

@@ -2,9 +2,9 @@ import { foldText } from '../shared/utils/foldText';
 import type { Item } from './records';
 import type { RecordView } from './recordView';
 import {
-  createEntries,
+  createSearchIndex,
   getSearchIndex,
-  type SearchEntry,
+  listRows,
   type SearchField,
   type SearchIndex,
 } from './searchIndex';
@@ -22,40 +22,50 @@ function getSearchField(term: string): SearchField {
   return TAG_ID_TERM.test(term) ? 'textWithTagIds' : 'text';
 }
 
-/** Scans one joined string, which on Hermes is several times faster than a call per entry. */
-function findEntries(index: SearchIndex, term: string): SearchEntry[] {
-  const { text, endOffsets } = index.joinedFields[getSearchField(term)];
-  const matches: SearchEntry[] = [];
-  let entryIndex = 0;
-  for (let offset = text.indexOf(term); offset >= 0; offset = text.indexOf(term, endOffsets[entryIndex])) {
-    while ((endOffsets[entryIndex] ?? Infinity) <= offset) entryIndex += 1;
-    const entry = index.entries[entryIndex];
-    if (entry) matches.push(entry);
+/** Scans one joined string, which on Hermes is several times faster than a call per row. */
+function findRowIndexes(index: SearchIndex, term: string): number[] {
+  const { joinedText, endOffsets } = index.getField(getSearchField(term));
+  const rowIndexes: number[] = [];
+  let rowIndex = 0;
+  for (
+    let offset = joinedText.indexOf(term);
+    offset >= 0;
+    offset = joinedText.indexOf(term, endOffsets[rowIndex])
+  ) {
+    while ((endOffsets[rowIndex] ?? Infinity) <= offset) rowIndex += 1;
+    rowIndexes.push(rowIndex);
   }
-  return matches;
+  return rowIndexes;
 }
 
-function filterEntries(entries: SearchEntry[], term: string): SearchEntry[] {
-  const field = getSearchField(term);
-  return entries.filter((entry) => entry[field].includes(term));
+function findItems(items: readonly Item[], index: SearchIndex, terms: string[]): Item[] {
+  // The longest term usually leaves the fewest rows for the others.
+  const [firstTerm = '', ...otherTerms] = terms.sort((left, right) => right.length - left.length);
+  const { itemIndexes } = index;
+  let rowIndexes =
+    firstTerm === '' ? itemIndexes.map((_, rowIndex) => rowIndex) : findRowIndexes(index, firstTerm);
+  for (const term of otherTerms) {
+    const { values } = index.getField(getSearchField(term));
+    rowIndexes = rowIndexes.filter((rowIndex) => values[rowIndex]?.includes(term));
+  }
+  const matches: Item[] = [];
+  rowIndexes.forEach((rowIndex) => {
+    const item = items[itemIndexes[rowIndex] ?? -1];
+    if (item) matches.push(item);
+  });
+  return matches;
 }
 
 /**
  * Returns the items whose name, category or codes contain every word of `query`, sorted by name.
  * Ignores case, accents and word order. A blank `query` returns the whole catalogue.
- * The first call after an item changes updates the index, so call it only for a visible list.
  */
 export function searchItems(view: RecordView, query: string): Item[] {
-  const index = getSearchIndex(view);
-  // The longest term usually leaves the fewest entries for the others.
-  const [firstTerm, ...otherTerms] = parseTerms(query).sort((left, right) => right.length - left.length);
-  const candidates = firstTerm === undefined ? index.entries : findEntries(index, firstTerm);
-  return otherTerms.reduce(filterEntries, candidates).map((entry) => entry.item);
+  return findItems(view.getItems(), getSearchIndex(view), parseTerms(query));
 }
 
-/** Matches as `searchItems` does and keeps the order of `items`. It builds no index, so it suits a short list. */
+/** Matches as `searchItems` does and keeps the order of `items`. It keeps no index, so it suits a short list. */
 export function filterItems(items: readonly Item[], query: string): Item[] {
   const terms = parseTerms(query);
-  if (terms.length === 0) return [...items];
-  return terms.reduce(filterEntries, createEntries(items)).map((entry) => entry.item);
+  return terms.length === 0 ? [...items] : findItems(items, createSearchIndex(listRows(items)), terms);
 }

@@ -1,87 +1,94 @@
-import { foldText } from '../shared/utils/foldText';
-import { getDisplayCode } from './codes';
-import { compareText, mergeSorted } from './itemOrder';
+import { createTextFolder, foldText } from '../shared/utils/foldText';
+import { sortByItemName } from './itemOrder';
 import type { Item } from './records';
 import type { RecordView } from './recordView';
 
 /** No search term contains it, so no match spans two values. */
 const SEPARATOR = '\n';
 
+/** `text` holds the folded name, QR code and category. */
 export type SearchField = 'text' | 'textWithTagIds';
 
-/** `text` holds the folded name, QR code and category. */
-export interface SearchEntry extends Record<SearchField, string> {
-  item: Item;
-  sortKey: string;
-}
-
-/** One field of all entries as one string, with the offset at which each entry ends. */
-interface JoinedField {
-  text: string;
+/** One field of all rows, also as one string with the offset at which each row ends. */
+interface FieldTexts {
+  values: string[];
+  joinedText: string;
   endOffsets: number[];
 }
 
+/** Its rows are positions in a list of items, so it stays valid while only their statuses change. */
 export interface SearchIndex {
-  source: readonly Item[];
-  /** Sorted by name, then code. */
-  entries: SearchEntry[];
-  joinedFields: Record<SearchField, JoinedField>;
+  /** For each row, the item's index in the list. */
+  itemIndexes: number[];
+  getField(field: SearchField): FieldTexts;
 }
 
-const indexesByView = new WeakMap<RecordView, SearchIndex>();
+const indexesByView = new WeakMap<RecordView, { items: readonly Item[]; index: SearchIndex }>();
 
-export function createEntries(items: readonly Item[]): SearchEntry[] {
-  // Many units share a name or a category, and folding is the costly step on Hermes.
-  const foldedTexts = new Map<string, string>();
-  function foldSharedText(text: string): string {
-    const folded = foldedTexts.get(text) ?? foldText(text);
-    foldedTexts.set(text, folded);
-    return folded;
-  }
-  return items.map((item) => {
-    const name = foldSharedText(item.name);
-    const text = [name, foldText(item.qrCode ?? ''), foldSharedText(item.category)].join(SEPARATOR);
-    return {
-      item,
-      text,
-      textWithTagIds: [text, item.nfcUid?.toLowerCase(), item.rfidEpc?.toLowerCase()].join(SEPARATOR),
-      sortKey: name + SEPARATOR + (getDisplayCode(item) ?? item.id),
-    };
-  });
-}
-
-function compareEntries(left: SearchEntry, right: SearchEntry): number {
-  return compareText(left.sortKey, right.sortKey);
-}
-
-function joinField(entries: SearchEntry[], field: SearchField): JoinedField {
-  const values = entries.map((entry) => entry[field]);
+function joinValues(values: string[]): FieldTexts {
   let endOffset = 0;
   return {
-    text: values.join(SEPARATOR),
+    values,
+    joinedText: values.join(SEPARATOR),
     endOffsets: values.map((value) => (endOffset += value.length + SEPARATOR.length)),
   };
 }
 
-/** Folds and sorts only the items that differ from those of the previous call. */
-export function getSearchIndex(view: RecordView): SearchIndex {
-  const source = view.getItems();
-  const previous = indexesByView.get(view);
-  if (previous?.source === source) return previous;
-
-  const previousSource = previous?.source ?? [];
-  const staleItems = new Set(previousSource.filter((item, index) => item !== source[index]));
-  const newEntries = createEntries(source.filter((item, index) => item !== previousSource[index]));
-  const entries = mergeSorted(
-    previous?.entries.filter((entry) => !staleItems.has(entry.item)) ?? [],
-    newEntries.sort(compareEntries),
-    compareEntries,
+/** `rows` are in result order. */
+export function createSearchIndex(rows: readonly { item: Item; itemIndex: number }[]): SearchIndex {
+  const foldSharedText = createTextFolder();
+  const text = joinValues(
+    rows.map(
+      ({ item }) =>
+        foldSharedText(item.name) +
+        SEPARATOR +
+        foldText(item.qrCode ?? '') +
+        SEPARATOR +
+        foldSharedText(item.category),
+    ),
   );
-  const joinedFields = {
-    text: joinField(entries, 'text'),
-    textWithTagIds: joinField(entries, 'textWithTagIds'),
+  // Few searches name a tag id, so this field is built on first use.
+  let textWithTagIds: FieldTexts | undefined;
+  const appendTagIds = ({ item }: { item: Item }, rowIndex: number): string =>
+    [text.values[rowIndex], item.nfcUid, item.rfidEpc].join(SEPARATOR).toLowerCase();
+
+  return {
+    itemIndexes: rows.map(({ itemIndex }) => itemIndex),
+    getField: (field) => (field === 'text' ? text : (textWithTagIds ??= joinValues(rows.map(appendTagIds)))),
   };
-  const index = { source, entries, joinedFields };
-  indexesByView.set(view, index);
+}
+
+export function listRows(items: readonly Item[]): { item: Item; itemIndex: number }[] {
+  return items.map((item, itemIndex) => ({ item, itemIndex }));
+}
+
+function hasSameTexts(left: Item, right: Item | undefined): boolean {
+  return (
+    left.id === right?.id &&
+    left.name === right.name &&
+    left.category === right.category &&
+    left.qrCode === right.qrCode &&
+    left.nfcUid === right.nfcUid &&
+    left.rfidEpc === right.rfidEpc
+  );
+}
+
+function haveSameTexts(left: readonly Item[], right: readonly Item[]): boolean {
+  if (left === right) return true;
+  return (
+    left.length === right.length &&
+    left.every((item, index) => item === right[index] || hasSameTexts(item, right[index]))
+  );
+}
+
+/** The index of `view.getItems()`, sorted by name. It is built again only when a searchable text changes. */
+export function getSearchIndex(view: RecordView): SearchIndex {
+  const items = view.getItems();
+  const previous = indexesByView.get(view);
+  const index =
+    previous && haveSameTexts(previous.items, items)
+      ? previous.index
+      : createSearchIndex(sortByItemName(listRows(items), ({ item }) => item));
+  indexesByView.set(view, { items, index });
   return index;
 }

@@ -5,8 +5,10 @@ import type { RecordView } from '../domain/recordView';
 import type { User } from '../shared/api/types';
 import type { AttentionEntry } from '../store/outbox';
 import type { StoredValue } from '../store/storedValues';
+import type { ViewState } from '../store/userStore';
 import { useSession } from './SessionContext';
 import type { SyncStatus } from './syncStatus';
+import { useFocusedStore } from './useFocusedStore';
 import { waitAtMost } from './waitAtMost';
 
 /** On a link that drops packets, a cycle lasts until its requests time out. */
@@ -16,12 +18,17 @@ export function useUser(): User {
   return useStore(useSession().userState);
 }
 
-/** Calls `select` again when a record or one of `dependencies` changes. */
+/** A new object for each revision of the records. */
+export function useViewState(): ViewState {
+  return useFocusedStore(useSession().viewState, (state) => state);
+}
+
+/** Calls `select` again when one of `dependencies` changes, or a record while the screen is focused. */
 export function useRecords<Result>(
   select: (view: RecordView) => Result,
   dependencies: DependencyList,
 ): Result {
-  const snapshot = useStore(useSession().viewState);
+  const snapshot = useViewState();
   // The caller lists what `select` reads, as for `useMemo`.
   // eslint-disable-next-line react-hooks/exhaustive-deps, react-hooks/use-memo
   return useMemo(() => select(snapshot.view), [snapshot, ...dependencies]);
@@ -29,7 +36,7 @@ export function useRecords<Result>(
 
 /** `select` must return a primitive or a field of the status, not a new object. */
 export function useSyncStatus<Result>(select: (status: SyncStatus) => Result): Result {
-  return useStore(useSession().status, select);
+  return useFocusedStore(useSession().status, select);
 }
 
 export function useAttentionEntries(): AttentionEntry[] {

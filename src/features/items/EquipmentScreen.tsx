@@ -12,8 +12,8 @@ import { NoResultsState } from '../../shared/components/NoResultsState';
 import { Screen } from '../../shared/components/Screen';
 import { SearchField } from '../../shared/components/SearchField';
 import { SyncBanner } from '../../sync/components/SyncBanner';
+import { useViewState } from '../../sync/hooks';
 import { useSession } from '../../sync/SessionContext';
-import { useFocusedViewState } from '../../sync/useFocusedViewState';
 import { CatalogueList } from './CatalogueList';
 import { styles } from './EquipmentScreen.styles';
 import { EquipmentTiles } from './EquipmentTiles';
@@ -23,7 +23,7 @@ export function EquipmentScreen(): ReactElement {
   const { t } = useTranslation(['items', 'common']);
   const navigation = useNavigation();
   const session = useSession();
-  const viewState = useFocusedViewState();
+  const viewState = useViewState();
   const [typedQuery, setTypedQuery] = useState('');
   const [filter, setFilter] = useState<StatusFilter>('all');
   const query = useDeferredValue(typedQuery).trim();
@@ -91,8 +91,7 @@ export function EquipmentScreen(): ReactElement {
     >
       {!isEmpty && query !== '' && <View style={styles.searchFilters}>{filterChips}</View>}
       <CatalogueList
-        // A new search starts at the top. The filters stay outside, to keep their scroll offset.
-        key={query}
+        scrollResetKey={query}
         items={items}
         onOpenItem={openItem}
         empty={renderEmptyState()}

@@ -24,23 +24,24 @@ interface LineRowProps {
   onPress: (entry: LineEntry) => void;
 }
 
-function ItemLineRow({
+/** The counts are those of a case's contents. */
+const ItemLineRow = memo(function ItemLineRow({
   entry,
   stage,
   nowMs,
   onPress,
-  contents,
-}: LineRowProps & { contents?: Progress }): ReactElement {
+  doneCount = 0,
+  totalCount = 0,
+}: LineRowProps & Partial<Progress>): ReactElement {
   const { line, item } = entry;
   const { t } = useTranslation(['materialCheck', 'common']);
   const describeAuthor = useDescribeAuthor();
   const groupName = getLineGroupName(line, stage);
   const code = getDisplayCode(item);
-  const hasOpenContents = contents !== undefined && contents.doneCount < contents.totalCount;
 
   let detail =
     groupName === 'pending' ? item.category : describeAuthor(line.updatedBy, line.updatedAt, nowMs);
-  if (hasOpenContents) detail = t(`caseProgress.${stage}`, { ...contents });
+  if (doneCount < totalCount) detail = t(`caseProgress.${stage}`, { doneCount, totalCount });
 
   return (
     <ListRow
@@ -59,7 +60,7 @@ function ItemLineRow({
       onPress={() => onPress(entry)}
     />
   );
-}
+});
 
 /** Unlike other rows, a case's row changes when a different line does. */
 function CaseLineRow(props: LineRowProps): ReactElement {
@@ -68,9 +69,9 @@ function CaseLineRow(props: LineRowProps): ReactElement {
     (view) => getCaseProgress(view, entry.line.eventId, entry.item.id, stage),
     [entry, stage],
   );
-  return <ItemLineRow {...props} contents={contents} />;
+  return <ItemLineRow {...props} {...contents} />;
 }
 
-export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement {
+export function LineRow(props: LineRowProps): ReactElement {
   return props.entry.item.isCase ? <CaseLineRow {...props} /> : <ItemLineRow {...props} />;
-});
+}

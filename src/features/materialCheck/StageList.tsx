@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LineEntry } from '../../domain/lineGroups';
@@ -63,12 +63,17 @@ function GroupedLines({
     }));
   }, [groups, hasMissingItems, eventId, navigation, t]);
 
+  const renderRow = useCallback(
+    (entry: LineEntry) => <LineRow entry={entry} stage={stage} nowMs={nowMs} onPress={onSelectLine} />,
+    [stage, nowMs, onSelectLine],
+  );
+
   return (
     <CardList
       hasFooter
       sections={sections}
       getRowKey={({ line }) => line.id}
-      renderRow={(entry) => <LineRow entry={entry} stage={stage} nowMs={nowMs} onPress={onSelectLine} />}
+      renderRow={renderRow}
       onRefresh={session.syncNow}
       header={
         query === '' &&

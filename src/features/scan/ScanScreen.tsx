@@ -11,8 +11,8 @@ import { SegmentedControl } from '../../shared/components/SegmentedControl';
 import { Text } from '../../shared/components/Text';
 import type { ScanTarget } from '../../shared/scanTypes';
 import { SyncBanner } from '../../sync/components/SyncBanner';
+import { useViewState } from '../../sync/hooks';
 import { useSession } from '../../sync/SessionContext';
-import { useFocusedViewState } from '../../sync/useFocusedViewState';
 import { RecentReturnList } from './RecentReturnList';
 import { useLookUp } from './useLookUp';
 
@@ -23,7 +23,7 @@ const RETURN_TARGET: ScanTarget = { kind: 'anyReturn' };
 export function ScanScreen(): ReactElement {
   const { t } = useTranslation(['scan', 'check']);
   const session = useSession();
-  const viewState = useFocusedViewState();
+  const viewState = useViewState();
   const [purpose, setPurpose] = useState<ScanPurpose>('lookUp');
   const { scannerProps, undoEntry } = useScanCheck(RETURN_TARGET);
   const { scanFeedback } = scannerProps;

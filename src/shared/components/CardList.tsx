@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../hooks/useBottomInset';
@@ -21,6 +21,7 @@ export interface CardListSection<Row> {
 interface CardListProps<Row> {
   sections: readonly CardListSection<Row>[];
   getRowKey: (row: Row) => string;
+  /** While it and `extraData` keep their identity, only a changed row renders again. */
   renderRow: (row: Row) => ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
@@ -33,6 +34,8 @@ interface CardListProps<Row> {
   /** A bar beneath the list already clears the system's home bar. */
   hasFooter?: boolean;
   extraData?: unknown;
+  /** The list returns to its top when this changes, as for a new search. */
+  scrollResetKey?: string;
 }
 
 type Entry<Row> =
@@ -42,17 +45,43 @@ type Entry<Row> =
 // Anchoring would scroll the list after a row that moves to another section.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
-function flattenSections<Row>(sections: readonly CardListSection<Row>[]): Entry<Row>[] {
+// FlashList lays out every entry that it is given, so a long list starts with this many and doubles on scrolling.
+const INITIAL_ENTRY_COUNT = 100;
+const END_THRESHOLD_SCREEN_COUNT = 3;
+
+/** Stops after at least `maxCount` entries. */
+function flattenSections<Row>(sections: readonly CardListSection<Row>[], maxCount: number): Entry<Row>[] {
   const entries: Entry<Row>[] = [];
   for (const section of sections) {
+    if (entries.length >= maxCount) break;
     const lastIndex = section.rows.length - 1;
+    const rows = section.rows.slice(0, maxCount - entries.length);
     if (section.title && lastIndex >= 0) entries.push({ kind: 'header', section });
-    section.rows.forEach((row, index) =>
+    rows.forEach((row, index) =>
       entries.push({ kind: 'row', row, isFirst: index === 0, isLast: index === lastIndex }),
     );
   }
   return entries;
 }
+
+interface RowSliceProps<Row> extends Pick<CardListProps<Row>, 'renderRow' | 'extraData'> {
+  row: Row;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function RowSlice<Row>({ row, isFirst, isLast, renderRow }: RowSliceProps<Row>): ReactElement {
+  return (
+    <View style={isLast && styles.block}>
+      <GroupedRow isFirst={isFirst} isLast={isLast}>
+        {renderRow(row)}
+      </GroupedRow>
+    </View>
+  );
+}
+
+// `memo` drops the type parameter.
+const MemoizedRowSlice = memo(RowSlice) as typeof RowSlice;
 
 /** A virtualised list in which each non-empty section looks like a card. */
 export function CardList<Row>({
@@ -68,11 +97,19 @@ export function CardList<Row>({
   hasFab,
   hasFooter,
   extraData,
+  scrollResetKey,
 }: CardListProps<Row>): ReactElement {
-  const entries = useMemo(() => flattenSections(sections), [sections]);
+  const listRef = useRef<FlashListRef<Entry<Row>>>(null);
+  const [maxCount, setMaxCount] = useState(INITIAL_ENTRY_COUNT);
+  const entries = useMemo(() => flattenSections(sections, maxCount), [sections, maxCount]);
+  const isComplete = entries.length < maxCount;
   const refreshControl = useRefreshControl(onRefresh);
   const bottomInset = useBottomInset(hasTabBar);
   const paddingBottom = (hasFooter ? 0 : bottomInset + spacing.md) + (hasFab ? sizes.fab : 0);
+
+  useEffect(() => {
+    if (scrollResetKey !== undefined) listRef.current?.scrollToTop();
+  }, [scrollResetKey]);
 
   function renderEntry({ item: entry }: { item: Entry<Row> }): ReactElement {
     if (entry.kind === 'header') {
@@ -83,30 +120,26 @@ export function CardList<Row>({
         </View>
       );
     }
-    return (
-      <View style={entry.isLast && styles.block}>
-        <GroupedRow isFirst={entry.isFirst} isLast={entry.isLast}>
-          {renderRow(entry.row)}
-        </GroupedRow>
-      </View>
-    );
+    return <MemoizedRowSlice {...entry} renderRow={renderRow} extraData={extraData} />;
   }
 
   return (
     <FlashList
+      ref={listRef}
       data={entries}
       extraData={extraData}
       renderItem={renderEntry}
       getItemType={(entry) => entry.kind}
       keyExtractor={(entry) => (entry.kind === 'row' ? getRowKey(entry.row) : `section:${entry.section.key}`)}
       ListHeaderComponent={header ? <View style={styles.block}>{header}</View> : null}
-      ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
+      ListFooterComponent={footer && isComplete ? <View style={styles.block}>{footer}</View> : null}
       ListEmptyComponent={<>{empty}</>}
       contentContainerStyle={{ padding: spacing.lg, paddingBottom }}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      onEndReached={onEndReached}
+      onEndReached={isComplete ? onEndReached : () => setMaxCount(2 * maxCount)}
+      onEndReachedThreshold={isComplete ? undefined : END_THRESHOLD_SCREEN_COUNT}
     />
   );
 }

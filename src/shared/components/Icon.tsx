@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { ForegroundColor } from '../theme/colors';
 import { useTheme } from '../theme/useTheme';
@@ -13,7 +13,11 @@ interface IconProps {
 }
 
 /** Decorative: screen readers skip it, so the text or the control beside it carries the meaning. */
-export function Icon({ name, size = 22, color = 'textSecondary' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = 'textSecondary',
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return <MaterialCommunityIcons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

@@ -1,4 +1,4 @@
-import { eachDayOfInterval, endOfWeek, lightFormat, parseISO, startOfWeek } from 'date-fns';
+import { eachDayOfInterval, endOfWeek, formatISO, parseISO, startOfWeek } from 'date-fns';
 
 /** A `Date`, epoch milliseconds or an ISO 8601 string. A `YYYY-MM-DD` string means local midnight. */
 export type DateValue = Date | number | string;
@@ -11,7 +11,7 @@ export function toDate(value: DateValue): Date {
 
 /** Returns the local calendar day as `YYYY-MM-DD`. */
 export function toDateKey(value: DateValue): string {
-  return lightFormat(toDate(value), 'yyyy-MM-dd');
+  return formatISO(toDate(value), { representation: 'date' });
 }
 
 /** Returns the date keys of the week that contains `value`, from Sunday to Saturday. */
