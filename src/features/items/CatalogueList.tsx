@@ -1,38 +1,43 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 
 import type { Item } from '../../domain/records';
 import { CardList } from '../../shared/components/CardList';
+import { useViewState } from '../../sync/hooks';
 import { useSession } from '../../sync/SessionContext';
 import { ItemRow } from './ItemRow';
-
-/** A virtualised list still computes a layout for every row, so it receives a large catalogue in pages. */
-const PAGE_ROW_COUNT = 200;
 
 interface CatalogueListProps {
   items: readonly Item[];
   header: ReactNode;
   footer: ReactNode;
   empty: ReactNode;
-  onOpenItem: (itemId: string) => void;
+  scrollResetKey: string;
 }
 
-export function CatalogueList({ items, onOpenItem, ...slots }: CatalogueListProps): ReactElement {
+export function CatalogueList({ items, ...listProps }: CatalogueListProps): ReactElement {
   const session = useSession();
-  const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
-  const sections = useMemo(() => [{ key: 'items', rows: items.slice(0, rowCount) }], [items, rowCount]);
+  const navigation = useNavigation();
+  // A row also names its item's job.
+  const viewState = useViewState();
+  const sections = useMemo(() => [{ key: 'items', rows: items }], [items]);
+  const renderRow = useCallback(
+    (item: Item) => (
+      <ItemRow item={item} onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })} />
+    ),
+    [navigation],
+  );
 
   return (
     <CardList
-      {...slots}
+      {...listProps}
       hasTabBar
       hasFab
       sections={sections}
+      extraData={viewState}
       getRowKey={(item) => item.id}
-      renderRow={(item) => <ItemRow item={item} onPress={() => onOpenItem(item.id)} />}
+      renderRow={renderRow}
       onRefresh={() => session.syncNow()}
-      onEndReached={() => {
-        if (rowCount < items.length) setRowCount(rowCount + PAGE_ROW_COUNT);
-      }}
     />
   );
 }

@@ -29,7 +29,6 @@ export function EquipmentScreen(): ReactElement {
   const query = useDeferredValue(typedQuery).trim();
   const { isEmpty, matchCount, items } = useCatalogue(viewState, query, filter);
 
-  const openItem = (itemId: string): void => navigation.navigate('ItemDetail', { itemId });
   const registerItem = (): void => navigation.navigate('RegisterItem', {});
   const getFilterName = (value: StatusFilter): string =>
     value === 'all' ? t('equipment.all') : t(`common:itemStatus.${value}`);
@@ -46,7 +45,7 @@ export function EquipmentScreen(): ReactElement {
   // A keyboard-mode barcode scanner types the code and then presses Enter.
   function openTypedCode(): void {
     const item = findItemByRead(session.view, { code: typedQuery, method: 'manual' });
-    if (item) openItem(item.id);
+    if (item) navigation.navigate('ItemDetail', { itemId: item.id });
   }
 
   function renderEmptyState(): ReactElement {
@@ -93,7 +92,6 @@ export function EquipmentScreen(): ReactElement {
       <CatalogueList
         scrollResetKey={query}
         items={items}
-        onOpenItem={openItem}
         empty={renderEmptyState()}
         header={
           !isEmpty &&
