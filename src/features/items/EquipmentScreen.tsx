@@ -43,8 +43,8 @@ export function EquipmentScreen(): ReactElement {
   const filterChips = <FilterChips options={filterOptions} value={filter} onChange={setFilter} />;
 
   // A keyboard-mode barcode scanner types the code and then presses Enter.
-  function openTypedCode(): void {
-    const item = findItemByRead(session.view, { code: typedQuery, method: 'manual' });
+  function openTypedCode(code: string): void {
+    const item = findItemByRead(session.view, { code, method: 'manual' });
     if (item) navigation.navigate('ItemDetail', { itemId: item.id });
   }
 
@@ -82,7 +82,7 @@ export function EquipmentScreen(): ReactElement {
           <SearchField
             value={typedQuery}
             onChangeText={setTypedQuery}
-            onSubmitEditing={openTypedCode}
+            onSubmitEditing={({ nativeEvent }) => openTypedCode(nativeEvent.text)}
             placeholder={t('equipment.searchPlaceholder')}
           />
         </Header>
