@@ -51,7 +51,7 @@ function findItems(items: readonly Item[], index: SearchIndex, terms: string[]):
   const matches: Item[] = [];
   rowIndexes.forEach((rowIndex) => {
     const item = items[itemIndexes[rowIndex] ?? -1];
-    if (item) matches.push(item);
+    if (item !== undefined) matches.push(item);
   });
   return matches;
 }

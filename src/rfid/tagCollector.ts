@@ -4,7 +4,7 @@ import type { PullListener } from './radio';
 
 export const MAX_SWEEP_TAG_COUNT = 2_000;
 /** Keeps a sweep under 10 renders a second, whatever the read rate. */
-const PUBLISH_INTERVAL_MS = 125;
+const PUBLISH_INTERVAL_MS = 160;
 
 export interface SweepState {
   /** `preview` follows each pull that leaves at least one tag. */

@@ -7,13 +7,13 @@ import type { LineEntry } from '../../domain/lineGroups';
 import { isStageComplete } from '../../domain/progress';
 import type { CardListSection } from '../../shared/components/CardList';
 import { CardList } from '../../shared/components/CardList';
-import { EmptyState } from '../../shared/components/EmptyState';
 import { LinkButton } from '../../shared/components/LinkButton';
 import { NoResultsState } from '../../shared/components/NoResultsState';
 import { useNow } from '../../shared/hooks/useNow';
 import { useRequiredContext } from '../../shared/hooks/useRequiredContext';
 import { useSession } from '../../sync/SessionContext';
 import { LineRow } from './LineRow';
+import { NoLinesState } from './NoLinesState';
 import { StageCompleteCard } from './StageCompleteCard';
 import type { StageListState } from './StageListContext';
 import { StageListContext } from './StageListContext';
@@ -80,11 +80,7 @@ function GroupedLines({
         isStageComplete(counts, stage) && <StageCompleteCard stage={stage} onSelectStage={onSelectStage} />
       }
       empty={
-        query !== '' ? (
-          <NoResultsState query={query} />
-        ) : (
-          <EmptyState icon="clipboard-text-outline" title={t('empty.title')} message={t('empty.message')} />
-        )
+        query !== '' ? <NoResultsState query={query} /> : <NoLinesState eventId={eventId} stage={stage} />
       }
     />
   );

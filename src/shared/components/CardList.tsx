@@ -46,8 +46,8 @@ type Entry<Row> =
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 // FlashList lays out every entry that it is given, so a long list starts with this many and doubles on scrolling.
-const INITIAL_ENTRY_COUNT = 100;
-const END_THRESHOLD_SCREEN_COUNT = 3;
+const INITIAL_ENTRY_COUNT = 50;
+const END_THRESHOLD_SCREEN_COUNT = 2;
 
 /** Stops after at least `maxCount` entries. */
 function flattenSections<Row>(sections: readonly CardListSection<Row>[], maxCount: number): Entry<Row>[] {
@@ -111,6 +111,11 @@ export function CardList<Row>({
     if (scrollResetKey !== undefined) listRef.current?.scrollToTop();
   }, [scrollResetKey]);
 
+  function addEntries(): void {
+    // A hidden list can have no height, and is then always at its end.
+    if (listRef.current?.getWindowSize().height) setMaxCount(2 * maxCount);
+  }
+
   function renderEntry({ item: entry }: { item: Entry<Row> }): ReactElement {
     if (entry.kind === 'header') {
       const { title = '', count, tone, right } = entry.section;
@@ -138,7 +143,7 @@ export function CardList<Row>({
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      onEndReached={isComplete ? onEndReached : () => setMaxCount(2 * maxCount)}
+      onEndReached={isComplete ? onEndReached : addEntries}
       onEndReachedThreshold={isComplete ? undefined : END_THRESHOLD_SCREEN_COUNT}
     />
   );
