@@ -68,7 +68,7 @@ test.describe('20 pending lines', () => {
     await openSweep(phone, company);
     await sweepTags(phone, [...createTags(2), { epc: createEpc(99), rssiDbm: -50 }]);
     await phone.getButton('Unknown: 1').click();
-    await phone.getButton(/^Register/).click();
+    await phone.getButton('Register').click();
     await saveRegistration(phone, 'Haze machine', 'Effects');
 
     await expect(phone.getButton('Not in this event: 1')).toBeVisible();
@@ -76,6 +76,20 @@ test.describe('20 pending lines', () => {
     await expect
       .poll(() => company.getRecords('items'))
       .toContainEqual(expect.objectContaining({ name: 'Haze machine', rfidEpc: createEpc(99) }));
+  });
+
+  test('attaching an unknown tag to a listed item adds it to the sweep', async ({ phone, company }) => {
+    await openSweep(phone, company);
+    await sweepTags(phone, [{ epc: createEpc(99), rssiDbm: -50 }]);
+    await phone.getButton('Unknown: 1').click();
+    await phone.getButton('Attach to an item').click();
+    await phone.getButton('Choose an item').click();
+    await phone.page.getByRole('searchbox').fill('SPK100');
+    await phone.page.getByRole('searchbox').press('Enter');
+    await phone.getButton('Replace label').click();
+    await phone.getButton('Confirm 1 item').click();
+
+    await expect(phone.getText('Picking 1/20')).toBeVisible();
   });
 
   test('Sweep more adds tags and keeps an unticked row, and Undo reverses Confirm', async ({

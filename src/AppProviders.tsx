@@ -16,7 +16,7 @@ function UserScope({ children }: PropsWithChildren): ReactElement {
   return <UiProvider resetKey={userId}>{children}</UiProvider>;
 }
 
-/** The providers above `UserScope` outlive a sign-out. */
+/** The providers above `UserScope` stay mounted across a sign-out. */
 export function AppProviders({
   services,
   children,

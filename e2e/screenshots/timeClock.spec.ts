@@ -37,3 +37,14 @@ test('failed save', async ({ phone, capture }) => {
   await phone.getButton('Punch in').click();
   await capture('time-clock-save-failed');
 });
+
+test('wrong clock', async ({ phone, company, capture }) => {
+  await company.pushOperation('lead', { punches: [createPunch('in', -120)] });
+  await phone.openTab('Clock');
+  await expect(phone.getText('A punch is dated in the future.')).toBeVisible();
+  await capture('time-clock-future-punch');
+  await phone.setOnline(false);
+  await phone.control(({ clock }) => clock.advance(-3_600_000));
+  await phone.getButton('Punch in').click();
+  await capture('time-clock-wrong-clock');
+});

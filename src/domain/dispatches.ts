@@ -11,7 +11,7 @@ import { createScans, getReturnStep } from './scanRecords';
 import type { FieldError, FieldErrors, SaveResult } from './validation';
 import { hasErrors, MAX_NAME_LENGTH, refuseInput, validateText } from './validation';
 
-export const MAX_DISPATCH_ITEM_COUNT = 5000;
+const MAX_DISPATCH_ITEM_COUNT = 5000;
 
 export interface DispatchEntry {
   itemId: string;

@@ -9,7 +9,7 @@ import type { FieldErrors, SaveResult } from './validation';
 import { hasErrors, refuseInput, validateText } from './validation';
 
 export const MIN_DESCRIPTION_LENGTH = 10;
-export const MAX_DESCRIPTION_LENGTH = 4000;
+const MAX_DESCRIPTION_LENGTH = 4000;
 export const MAX_PHOTO_COUNT = 5;
 
 export interface IncidentForm {

@@ -28,7 +28,7 @@ export function findOpenJobs(view: JobView, itemId: string): Job[] {
   return jobs;
 }
 
-export function getMovementName(movement: Movement): string {
+export function getMovementName(movement: Pick<Movement, 'destination' | 'reason'>): string {
   return movement.destination || movement.reason;
 }
 

@@ -26,7 +26,7 @@ export function listMissingItems(view: RecordView, eventId: string): LineEntry[]
   return sortByItemName(listLoadedEntries(view, eventId), ({ item }) => item);
 }
 
-export function countGearOut(view: RecordView, eventId: string): number {
+function countGearOut(view: RecordView, eventId: string): number {
   return listLoadedEntries(view, eventId).filter(({ item }) => isExpectedBack(item)).length;
 }
 

@@ -1,6 +1,6 @@
 import type { Operation, OperationRecords, User, WireOperation } from './records';
 
-export const MAX_RECORDS_PER_OPERATION = 1000;
+const MAX_RECORDS_PER_OPERATION = 1000;
 
 /** A stored reversal carries its undo data, and a stored operation must stay under 500 KB. */
 const RECORDS_PER_REVERSAL = 4;

@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { toTimestamp } from './action';
 import { compareText } from './itemOrder';
 import type { Job } from './jobs';
@@ -6,7 +8,7 @@ import type { RecordView } from './recordView';
 import { canUndo } from './undo';
 
 /** About one shift. */
-export const RECENT_RETURN_AGE_MS = 12 * 60 * 60 * 1000;
+export const RECENT_RETURN_AGE_MS = 12 * millisecondsInHour;
 
 export interface RecentReturn {
   item: Item;

@@ -22,7 +22,7 @@ export type AttendanceInput = Schemas['AttendanceInput'];
 export type PunchInput = Schemas['PunchInput'];
 export type ItemInput = Schemas['ItemInput'];
 export type CodeAssignmentInput = Schemas['CodeAssignmentInput'];
-export type ScanReversalInput = Schemas['ScanReversalInput'];
+type ScanReversalInput = Schemas['ScanReversalInput'];
 export type WireOperation = Schemas['Operation'];
 
 export type Role = User['role'];

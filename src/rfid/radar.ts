@@ -33,7 +33,7 @@ export function getSignalLevel(rssiDbm: number): number {
 }
 
 /** Geometric, so that equal steps of `level` sound like equal changes of tempo. */
-export function getBeepIntervalMs(level: number): number {
+function getBeepIntervalMs(level: number): number {
   return SLOWEST_BEEP_INTERVAL_MS * (FASTEST_BEEP_INTERVAL_MS / SLOWEST_BEEP_INTERVAL_MS) ** (level / 100);
 }
 

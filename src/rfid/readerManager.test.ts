@@ -62,7 +62,7 @@ describe('pairing', () => {
     expect(controls.getState().isConnected).toBe(false);
   });
 
-  it('disconnects and forgets an unpaired reader', async () => {
+  it('disconnects an unpaired reader and removes it from storage', async () => {
     const { manager, controls, storage } = await launchPairedApp();
     await manager.unpair();
     const restarted = launchApp(storage);

@@ -2,7 +2,7 @@ import type { PullListener } from './radio';
 import type { TagRead } from './rfidReader';
 
 /** After the first answer, the time that other tags in range have to answer too. */
-export const SINGLE_READ_WINDOW_MS = 200;
+const SINGLE_READ_WINDOW_MS = 200;
 
 export interface SingleReadHandlers {
   onRead: (epc: string) => void;

@@ -20,7 +20,7 @@ export interface DeviceAccounts {
   loadCredentials(): Promise<SessionResponse | null>;
   saveCredentials(credentials: SessionResponse): Promise<void>;
   removeCredentials(): Promise<void>;
-  /** Also forgets each user who has nothing waiting, so call it only while nobody is signed in. */
+  /** Also removes each user without pending uploads, so call it only while nobody is signed in. */
   getWaitingUploads(): Promise<WaitingUploads[]>;
 }
 

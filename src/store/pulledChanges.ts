@@ -1,9 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { toTimestamp } from '../domain/action';
 import { RECORD_TYPES, type Incident, type RecordChanges, type RecordSet } from '../domain/records';
 import type { RecordView } from '../domain/recordView';
 import type { Identified } from './recordTable';
 
-const RETENTION_MS = 60 * 24 * 60 * 60 * 1000;
+const RETENTION_MS = 60 * millisecondsInDay;
 
 const getIds = (records: readonly Identified[]): string[] => records.map((record) => record.id);
 

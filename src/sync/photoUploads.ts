@@ -31,7 +31,7 @@ async function sendPhoto({ api, photos }: PhotoContext, upload: PhotoUpload): Pr
   }
 }
 
-/** Tries every waiting photo, so that one that keeps failing holds up no other, then throws the first error. */
+/** Tries every waiting photo, so that one that keeps failing blocks no other, then throws the first error. */
 export async function uploadPhotos(
   context: PhotoContext,
   photoQueue: PhotoQueue,

@@ -223,7 +223,7 @@ describe('rejections', () => {
     ]);
   });
 
-  it('forgets a dismissed operation', async () => {
+  it('removes a dismissed operation', async () => {
     const { phone } = await rejectFirstScan();
 
     await phone.session.dismissAttentionEntry(phone.getStatus().attentionEntries[0]!.id);
@@ -233,7 +233,7 @@ describe('rejections', () => {
     expect(phone.getStatus().attentionEntries).toEqual([]);
   });
 
-  it('says nothing about a stale stage', async () => {
+  it('lists no attention entry for a stale stage', async () => {
     const api = createTestApi();
     const phone = await queueScans(api, 1);
     api.rejectNextOperation('stale_stage');

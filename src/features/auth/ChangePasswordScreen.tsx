@@ -15,7 +15,7 @@ import type { RootScreenProps } from '../../shared/routes';
 import { useAccounts } from '../../sync/AccountProvider';
 import { SyncBanner } from '../../sync/components/SyncBanner';
 import { useUser } from '../../sync/hooks';
-import { CodeField } from './CodeField';
+import { EmailCodeField } from './EmailCodeField';
 import { MethodButtons } from './MethodButtons';
 import { useCredentialForm } from './useCredentialForm';
 
@@ -75,7 +75,7 @@ export function ChangePasswordScreen({ navigation }: RootScreenProps<'ChangePass
       ) : (
         <Card>
           {method === 'code' ? (
-            <CodeField form={form} onSubmit={() => form.setFocus('newPassword')} />
+            <EmailCodeField form={form} onSubmit={() => form.setFocus('newPassword')} />
           ) : (
             <FormField
               control={form.control}

@@ -6,7 +6,7 @@ import { FieldError } from '../../shared/components/FieldError';
 import { FormField } from '../../shared/components/FormField';
 import { useAsyncPress } from '../../shared/hooks/useAsyncPress';
 import { useAccounts } from '../../sync/AccountProvider';
-import { CodeField } from './CodeField';
+import { EmailCodeField } from './EmailCodeField';
 import { MethodButtons } from './MethodButtons';
 import { useCredentialForm } from './useCredentialForm';
 
@@ -66,7 +66,7 @@ export function SignInForm({ fixedEmail, onSignedIn }: SignInFormProps): ReactEl
           onSubmitEditing={submit}
         />
       )}
-      {method === 'code' && <CodeField form={form} onSubmit={submit} />}
+      {method === 'code' && <EmailCodeField form={form} onSubmit={submit} />}
       <FieldError message={requestError} />
       <Button label={t('signIn')} isLoading={isPending} onPress={submit} />
       <MethodButtons credentials={credentials} hasPassword />

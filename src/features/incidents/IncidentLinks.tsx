@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getItemSubtitle } from '../../domain/itemText';
 import type { Incident } from '../../domain/records';
-import { describeItem } from '../../scanner/picker/describeItem';
 import { IconTile } from '../../shared/components/IconTile';
 import { ItemIconTile } from '../../shared/components/ItemIconTile';
 import { ListRow } from '../../shared/components/ListRow';
@@ -33,7 +33,7 @@ export function IncidentLinks({ incident }: { incident: Incident }): ReactElemen
         <ListRow
           left={<ItemIconTile item={item} />}
           title={item.name}
-          subtitle={describeItem(item, t(`common:itemStatus.${item.status}`))}
+          subtitle={getItemSubtitle(item, t(`common:itemStatus.${item.status}`))}
           hasChevron
           onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
         />

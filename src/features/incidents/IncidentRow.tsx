@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Incident } from '../../domain/records';
-import { joinLines, joinParts } from '../../scanner/check/checkText';
 import { IconTile } from '../../shared/components/IconTile';
 import { ListRow } from '../../shared/components/ListRow';
+import { joinLines, joinParts } from '../../shared/utils/joinText';
 import { useRecords } from '../../sync/hooks';
 import { useDescribeAuthor } from '../../sync/useDescribeAuthor';
 import { CATEGORY_APPEARANCES } from './categories';

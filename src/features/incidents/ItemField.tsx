@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { getItemSubtitle } from '../../domain/itemText';
 import type { Item } from '../../domain/records';
 import { ScanSheet } from '../../scanner/input/ScanSheet';
-import { describeItem } from '../../scanner/picker/describeItem';
 import { ItemPickerSheet } from '../../scanner/picker/ItemPickerSheet';
 import { useItemReadHandler } from '../../scanner/picker/useItemReadHandler';
 import { Button } from '../../shared/components/Button';
@@ -44,7 +44,7 @@ export function ItemField({ editor, error }: { editor: DraftEditor; error?: stri
           <ListRow
             left={<ItemIconTile item={item} />}
             title={item.name}
-            subtitle={describeItem(item)}
+            subtitle={getItemSubtitle(item)}
             right={
               <IconButton
                 icon="close"

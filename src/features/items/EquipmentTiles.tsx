@@ -8,13 +8,13 @@ import { isMovementOverdue } from '../../domain/dispatches';
 import { listItemsInMaintenance } from '../../domain/maintenance';
 import type { RecordView } from '../../domain/recordView';
 import { useReaderState } from '../../rfid/ReaderContext';
-import { joinParts } from '../../scanner/check/checkText';
 import { Card } from '../../shared/components/Card';
 import type { IconName } from '../../shared/components/Icon';
 import { IconTile } from '../../shared/components/IconTile';
 import { Text } from '../../shared/components/Text';
 import type { Tone } from '../../shared/theme/colors';
 import { spacing } from '../../shared/theme/tokens';
+import { joinParts } from '../../shared/utils/joinText';
 import { useServerNow } from '../../sync/useServerNow';
 
 interface TileProps {

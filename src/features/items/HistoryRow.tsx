@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { ItemHistoryEntry } from '../../domain/itemHistory';
 import type { ScanStage } from '../../domain/records';
-import { joinLines, joinParts } from '../../scanner/check/checkText';
 import { Chip } from '../../shared/components/Chip';
 import type { IconName } from '../../shared/components/Icon';
 import { IconTile } from '../../shared/components/IconTile';
 import { ListRow } from '../../shared/components/ListRow';
 import { useFormat } from '../../shared/i18n/useFormat';
 import type { Tone } from '../../shared/theme/colors';
+import { joinLines, joinParts } from '../../shared/utils/joinText';
 import { useSession } from '../../sync/SessionContext';
 import type { ItemsTranslator } from './describeFieldError';
 

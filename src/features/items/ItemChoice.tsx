@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getItemSubtitle } from '../../domain/itemText';
 import type { Item } from '../../domain/records';
-import { describeItem } from '../../scanner/picker/describeItem';
 import { ItemPickerSheet } from '../../scanner/picker/ItemPickerSheet';
 import { IconTile } from '../../shared/components/IconTile';
 import { ItemIconTile } from '../../shared/components/ItemIconTile';
@@ -26,7 +26,7 @@ export function ItemChoice({ item, onPick }: ItemChoiceProps): ReactElement {
           <ListRow
             left={<ItemIconTile item={item} />}
             title={item.name}
-            subtitle={describeItem(item)}
+            subtitle={getItemSubtitle(item)}
             action={{ label: t('common:actions.change'), onPress: openPicker }}
           />
         ) : (

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getItemSubtitle } from '../../domain/itemText';
 import type { Item } from '../../domain/records';
-import { describeItem } from '../../scanner/picker/describeItem';
 import { Button } from '../../shared/components/Button';
 import { CardList } from '../../shared/components/CardList';
 import { Header } from '../../shared/components/Header';
@@ -47,7 +47,7 @@ function ItemDetail({
       </Text>
       <View style={styles.identity}>
         <Text color="onBrand" numberOfLines={2} style={styles.code}>
-          {describeItem(item)}
+          {getItemSubtitle(item)}
         </Text>
         <ItemStatusChip status={item.status} />
       </View>

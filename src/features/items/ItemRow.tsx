@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { getItemSubtitle } from '../../domain/itemText';
 import { findOpenJobs, getJobName } from '../../domain/jobs';
 import type { Item } from '../../domain/records';
-import { describeItem } from '../../scanner/picker/describeItem';
 import { ItemIconTile } from '../../shared/components/ItemIconTile';
 import { ItemStatusChip } from '../../shared/components/ItemStatusChip';
 import { ListRow } from '../../shared/components/ListRow';
@@ -16,7 +16,7 @@ export function ItemRow({ item, onPress }: { item: Item; onPress: () => void }):
     <ListRow
       left={<ItemIconTile item={item} />}
       title={item.name}
-      subtitle={describeItem(item, job && getJobName(job))}
+      subtitle={getItemSubtitle(item, job && getJobName(job))}
       right={<ItemStatusChip status={item.status} />}
       onPress={onPress}
     />

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getJobName, type Job } from '../../domain/jobs';
-import { joinLines, joinParts } from '../../scanner/check/checkText';
 import { IconTile } from '../../shared/components/IconTile';
 import { ListRow } from '../../shared/components/ListRow';
 import { useFormat } from '../../shared/i18n/useFormat';
+import { joinLines, joinParts } from '../../shared/utils/joinText';
 import { useSession } from '../../sync/SessionContext';
 
 /** A job that has the item, with when it left and who checked it out. */

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { planMarkFound } from '../../domain/incidents';
 import { getStatusStartTime } from '../../domain/itemHistory';
+import { getItemSubtitle } from '../../domain/itemText';
 import { findOpenJobs } from '../../domain/jobs';
 import type { Item } from '../../domain/records';
-import { describeItem } from '../../scanner/picker/describeItem';
 import { IconTile } from '../../shared/components/IconTile';
 import type { LabelledAction } from '../../shared/components/LinkButton';
 import { ItemIconTile } from '../../shared/components/ItemIconTile';
@@ -74,7 +74,7 @@ export function WhereaboutsCard({ item, navigation }: WhereaboutsCardProps): Rea
         <ListRow
           left={<ItemIconTile item={caseItem} />}
           title={t('detail.inCase', { name: caseItem.name })}
-          subtitle={describeItem(caseItem)}
+          subtitle={getItemSubtitle(caseItem)}
           hasChevron
           onPress={() => navigation.push('ItemDetail', { itemId: caseItem.id })}
         />

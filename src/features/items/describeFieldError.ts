@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
+import { getItemLabel } from '../../domain/itemText';
 import type { ItemField } from '../../domain/registration';
 import type { FieldError } from '../../domain/validation';
-import { describeItem } from '../../scanner/check/checkText';
 
 export type ItemsTranslator = TFunction<['items', 'common']>;
 
@@ -19,7 +19,7 @@ export function describeFieldError(
     case 'notHexadecimal':
       return t('errors.notHexadecimal');
     case 'codeInUse':
-      return t('errors.codeInUse', { item: describeItem(error.item) });
+      return t('errors.codeInUse', { item: getItemLabel(error.item) });
     default:
       return t(`errors.required.${field}`);
   }

@@ -1,8 +1,8 @@
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { getItemLabel } from '../../domain/itemText';
 import { planRegisterItem, validateItemForm, type CodeForm, type ItemForm } from '../../domain/registration';
-import { describeItem } from '../../scanner/check/checkText';
 import { useSaveErrorToast } from '../../shared/hooks/useSaveErrorToast';
 import { useToast } from '../../shared/hooks/useToast';
 import type { CodeRead } from '../../shared/scanTypes';
@@ -50,7 +50,7 @@ export function useRegistrationForm(read: CodeRead | undefined): RegistrationFor
     }
     const item = session.view.getItem(result.id);
     // With a read, the scanning screen reports the result itself.
-    if (!read) showToast({ title: t('register.saved'), detail: item && describeItem(item) });
+    if (!read) showToast({ title: t('register.saved'), detail: item && getItemLabel(item) });
     return true;
   }
 

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getItemSubtitle } from '../../domain/itemText';
 import { findOpenJobs, getJobName } from '../../domain/jobs';
 import type { Item } from '../../domain/records';
 import { ReaderRequiredState } from '../../rfid/components/ReaderRequiredState';
 import { ReaderStatusCard } from '../../rfid/components/ReaderStatusCard';
 import { ReaderWarning } from '../../rfid/components/ReaderWarning';
 import { useIsReaderConnected } from '../../rfid/ReaderContext';
-import { describeItem } from '../../scanner/picker/describeItem';
 import { ItemPickerSheet } from '../../scanner/picker/ItemPickerSheet';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { Header } from '../../shared/components/Header';
@@ -76,7 +76,7 @@ export function ItemRadar({ itemId, onPick, onBack }: ItemRadarProps): ReactElem
           <RowGroup>
             <ListRow
               title={item.name}
-              subtitle={describeItem(
+              subtitle={getItemSubtitle(
                 item,
                 job ? t('outOnJob', { job: getJobName(job) }) : t(`common:itemStatus.${item.status}`),
               )}

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getItemLabel } from '../../domain/itemText';
 import { evaluateMaintenanceRead } from '../../domain/maintenance';
 import type { Item } from '../../domain/records';
-import { describeItem } from '../../scanner/check/checkText';
 import { ScanSheet } from '../../scanner/input/ScanSheet';
 import { Banner } from '../../shared/components/Banner';
 import { Button } from '../../shared/components/Button';
@@ -29,7 +29,7 @@ export function ItemCheckCard({ item, check, onCheck, error }: ItemCheckCardProp
   const session = useSession();
   const { confirm } = useDialog();
   const [isScanning, setIsScanning] = useState(false);
-  const itemText = describeItem(item);
+  const itemText = getItemLabel(item);
 
   function handleRead(read: CodeRead): string | null {
     const { kind } = evaluateMaintenanceRead(session.view, item.id, read);

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getItemSubtitle } from '../../domain/itemText';
 import type { ItemInMaintenance } from '../../domain/maintenance';
 import type { OrderResult } from '../../domain/records';
-import { describeItem } from '../../scanner/picker/describeItem';
 import { Button } from '../../shared/components/Button';
 import { Card } from '../../shared/components/Card';
 import { EmptyState } from '../../shared/components/EmptyState';
@@ -57,7 +57,7 @@ export function MaintenanceReturnScreen({
             {item.name}
           </Text>
           <Text color="onBrand" numberOfLines={1}>
-            {describeItem(item)}
+            {getItemSubtitle(item)}
           </Text>
         </Header>
       }

@@ -3,12 +3,12 @@ import { differenceInCalendarDays } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getItemSubtitle } from '../../domain/itemText';
 import type { ItemInMaintenance } from '../../domain/maintenance';
-import { joinLines } from '../../scanner/check/checkText';
-import { describeItem } from '../../scanner/picker/describeItem';
 import { Chip } from '../../shared/components/Chip';
 import { ItemIconTile } from '../../shared/components/ItemIconTile';
 import { ListRow } from '../../shared/components/ListRow';
+import { joinLines } from '../../shared/utils/joinText';
 import { useRecords } from '../../sync/hooks';
 
 const LONG_WAIT_DAYS = 7;
@@ -28,7 +28,7 @@ export function MaintenanceRow({ entry, nowMs }: { entry: ItemInMaintenance; now
     <ListRow
       left={<ItemIconTile item={item} tone="warning" />}
       title={item.name}
-      subtitle={joinLines([describeItem(item, detail), ...descriptions])}
+      subtitle={joinLines([getItemSubtitle(item, detail), ...descriptions])}
       subtitleLines={3}
       right={
         <Chip

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getItemLabel } from '../../domain/itemText';
 import { listItemsInMaintenance, planCloseOrders, type ItemInMaintenance } from '../../domain/maintenance';
 import type { OrderResult } from '../../domain/records';
-import { describeItem } from '../../scanner/check/checkText';
 import { useDialog } from '../../shared/hooks/useDialog';
 import { useSaveErrorToast } from '../../shared/hooks/useSaveErrorToast';
 import { useToast } from '../../shared/hooks/useToast';
@@ -42,7 +42,7 @@ export function useRecordReturn(itemId: string): RecordReturn {
   }
 
   async function recordReturn(entry: ItemInMaintenance, result: OrderResult): Promise<void> {
-    const itemText = describeItem(entry.item);
+    const itemText = getItemLabel(entry.item);
     if (result === 'written_off' && !(await confirmWriteOff(itemText))) return;
 
     setSubmittedEntry(entry);

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDisplayCode } from '../../domain/codes';
 import type { EventTarget } from '../../domain/evaluateScan';
 import { evaluateItem } from '../../domain/evaluateScan';
+import { getItemSubtitle } from '../../domain/itemText';
 import type { PickLine } from '../../domain/records';
-import { describeConflicts, joinLines, joinParts } from '../../scanner/check/checkText';
+import { describeConflicts } from '../../scanner/check/checkText';
 import { findUndoEntry } from '../../scanner/check/undoHistory';
 import type { ScanCheck } from '../../scanner/check/useScanCheck';
 import { BottomSheet } from '../../shared/components/BottomSheet';
@@ -17,10 +17,11 @@ import { ItemIconTile } from '../../shared/components/ItemIconTile';
 import { ItemStatusChip } from '../../shared/components/ItemStatusChip';
 import { ListRow } from '../../shared/components/ListRow';
 import { RowGroup } from '../../shared/components/RowGroup';
-import { useNow } from '../../shared/hooks/useNow';
+import { joinLines } from '../../shared/utils/joinText';
 import { useRecords } from '../../sync/hooks';
 import { useSession } from '../../sync/SessionContext';
 import { useDescribeAuthor } from '../../sync/useDescribeAuthor';
+import { useServerNow } from '../../sync/useServerNow';
 
 interface LineDetailsSheetProps {
   line: PickLine;
@@ -36,10 +37,10 @@ export function LineDetailsSheet({
   onClose,
 }: LineDetailsSheetProps): ReactElement | null {
   const { t } = useTranslation(['materialCheck', 'common']);
-  const { t: checkT } = useTranslation(['check', 'common']);
+  const { t: tCheck } = useTranslation(['check', 'common']);
   const session = useSession();
   const navigation = useNavigation();
-  const nowMs = useNow();
+  const nowMs = useServerNow();
   const describeAuthor = useDescribeAuthor();
   const evaluation = useRecords(
     (view) => {
@@ -75,9 +76,9 @@ export function LineDetailsSheet({
           title={t(`common:lineStage.${line.stage}`)}
           subtitleLines={0}
           subtitle={joinLines([
-            joinParts([getDisplayCode(item), item.category]),
+            getItemSubtitle(item),
             line.stage !== 'pending' && describeAuthor(line.updatedBy, line.updatedAt, nowMs),
-            ...describeConflicts(checkT, session.view, item, otherJobs),
+            ...describeConflicts(tCheck, session.view, item, otherJobs),
           ])}
           left={<ItemIconTile item={item} />}
           right={<ItemStatusChip status={item.status} />}

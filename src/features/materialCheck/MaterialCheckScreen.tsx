@@ -5,9 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { countStages, getCurrentStage } from '../../domain/progress';
 import { CHECK_STAGES } from '../../domain/stages';
-import { Header } from '../../shared/components/Header';
-import { RemovedState } from '../../shared/components/RemovedState';
-import { Screen } from '../../shared/components/Screen';
+import { RemovedScreen } from '../../shared/components/RemovedScreen';
 import type { RootScreenProps } from '../../shared/routes';
 import type { CheckStage } from '../../shared/scanTypes';
 import { useRecords } from '../../sync/hooks';
@@ -27,13 +25,7 @@ export function MaterialCheckScreen({ route, navigation }: RootScreenProps<'Mate
   );
   const goBack = (): void => navigation.goBack();
 
-  if (!event) {
-    return (
-      <Screen header={<Header title={t('title')} onBack={goBack} />}>
-        <RemovedState onBack={goBack} />
-      </Screen>
-    );
-  }
+  if (!event) return <RemovedScreen title={t('title')} onBack={goBack} />;
 
   // The scanner wraps the navigator and draws its tabs, so one camera stays live across them.
   return (

@@ -1,30 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { getDisplayCode } from '../../domain/codes';
+import { getItemLabel, getItemSubtitle } from '../../domain/itemText';
 import { isExpectedBack } from '../../domain/jobs';
 import { planReportLost } from '../../domain/missingItems';
 import type { Event, Item } from '../../domain/records';
-import { describeItem, joinParts } from '../../scanner/check/checkText';
 import { ItemIconTile } from '../../shared/components/ItemIconTile';
 import { ItemStatusChip } from '../../shared/components/ItemStatusChip';
 import { LinkButton } from '../../shared/components/LinkButton';
 import { ListRow } from '../../shared/components/ListRow';
-import { RowAttachment } from '../../shared/components/RowAttachment';
+import { RowLinks } from '../../shared/components/RowLinks';
 import { useDialog } from '../../shared/hooks/useDialog';
+import { useSaveErrorToast } from '../../shared/hooks/useSaveErrorToast';
 import { useToast } from '../../shared/hooks/useToast';
-import { spacing } from '../../shared/theme/tokens';
 import { useSession } from '../../sync/SessionContext';
 
 export function MissingItemRow({ event, item }: { event: Event; item: Item }): ReactElement {
-  const { t } = useTranslation(['materialCheck', 'common']);
+  const { t } = useTranslation('materialCheck');
   const session = useSession();
   const navigation = useNavigation();
   const { confirm } = useDialog();
   const showToast = useToast();
-  const itemLabel = describeItem(item);
+  const showSaveError = useSaveErrorToast();
+  const itemLabel = getItemLabel(item);
 
   async function reportLost(): Promise<void> {
     const isConfirmed = await confirm({
@@ -45,7 +45,7 @@ export function MissingItemRow({ event, item }: { event: Event; item: Item }): R
       .then(
         (isReported) =>
           showToast({ title: t(isReported ? 'missing.reported' : 'missing.notMissing'), detail: itemLabel }),
-        () => showToast({ tone: 'danger', title: t('common:errors.saveFailed') }),
+        showSaveError,
       );
   }
 
@@ -53,41 +53,27 @@ export function MissingItemRow({ event, item }: { event: Event; item: Item }): R
     <View>
       <ListRow
         title={item.name}
-        subtitle={joinParts([getDisplayCode(item), item.category])}
+        subtitle={getItemSubtitle(item)}
         left={<ItemIconTile item={item} />}
         right={item.status !== 'out' && <ItemStatusChip status={item.status} />}
       />
-      <RowAttachment>
-        <View style={styles.actions}>
+      <RowLinks>
+        <LinkButton
+          icon="radar"
+          label={t('details.locate')}
+          accessibilityLabel={t('missing.locateItem', { item: itemLabel })}
+          onPress={() => navigation.navigate('LocateItem', { itemId: item.id })}
+        />
+        {isExpectedBack(item) && (
           <LinkButton
-            icon="radar"
-            label={t('details.locate')}
-            accessibilityLabel={t('missing.locateItem', { item: itemLabel })}
-            onPress={() => navigation.navigate('LocateItem', { itemId: item.id })}
+            icon="help-circle-outline"
+            color="danger"
+            label={t('missing.reportLost')}
+            accessibilityLabel={t('missing.reportItemLost', { item: itemLabel })}
+            onPress={reportLost}
           />
-          {isExpectedBack(item) && (
-            <LinkButton
-              icon="help-circle-outline"
-              color="danger"
-              label={t('missing.reportLost')}
-              accessibilityLabel={t('missing.reportItemLost', { item: itemLabel })}
-              onPress={reportLost}
-            />
-          )}
-        </View>
-      </RowAttachment>
+        )}
+      </RowLinks>
     </View>
   );
 }
-
-const TILE_WIDTH = 40;
-
-const styles = StyleSheet.create({
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.xl,
-    marginVertical: -spacing.md,
-    paddingLeft: TILE_WIDTH + spacing.md,
-  },
-});

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getItemLabel } from '../../domain/itemText';
 import { isExpectedBack } from '../../domain/jobs';
 import { listMissingItems } from '../../domain/missingItems';
-import { describeItem } from '../../scanner/check/checkText';
 import { Button } from '../../shared/components/Button';
 import { CardList } from '../../shared/components/CardList';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { Header } from '../../shared/components/Header';
-import { RemovedState } from '../../shared/components/RemovedState';
+import { RemovedScreen } from '../../shared/components/RemovedScreen';
 import { Screen } from '../../shared/components/Screen';
 import { Text } from '../../shared/components/Text';
 import type { RootScreenProps } from '../../shared/routes';
@@ -27,13 +27,7 @@ export function MissingItemsScreen({ route, navigation }: RootScreenProps<'Missi
   const items = useRecords((view) => listMissingItems(view, eventId).map(({ item }) => item), [eventId]);
   const goBack = (): void => navigation.goBack();
 
-  if (!event) {
-    return (
-      <Screen header={<Header title={t('missing.title')} onBack={goBack} />}>
-        <RemovedState onBack={goBack} />
-      </Screen>
-    );
-  }
+  if (!event) return <RemovedScreen title={t('missing.title')} onBack={goBack} />;
 
   const expectedItems = items.filter(isExpectedBack);
   const otherItems = items.filter((item) => !isExpectedBack(item));
@@ -41,8 +35,8 @@ export function MissingItemsScreen({ route, navigation }: RootScreenProps<'Missi
     system.shareText(
       [
         t('missing.shareTitle', { event: event.name }),
-        ...expectedItems.map((item) => `- ${describeItem(item)}`),
-        ...otherItems.map((item) => `- ${describeItem(item)} (${t(`common:itemStatus.${item.status}`)})`),
+        ...expectedItems.map((item) => `- ${getItemLabel(item)}`),
+        ...otherItems.map((item) => `- ${getItemLabel(item)} (${t(`common:itemStatus.${item.status}`)})`),
       ].join('\n'),
     );
 

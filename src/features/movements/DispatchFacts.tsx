@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Movement } from '../../domain/records';
-import { joinParts } from '../../scanner/check/checkText';
 import { IconTile } from '../../shared/components/IconTile';
 import { ListRow } from '../../shared/components/ListRow';
 import { RowGroup } from '../../shared/components/RowGroup';
 import { useFormat } from '../../shared/i18n/useFormat';
+import { joinParts } from '../../shared/utils/joinText';
 import { useRecords } from '../../sync/hooks';
 import type { MovementSummary } from './useMovementSummary';
 

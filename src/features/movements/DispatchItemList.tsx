@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { getDisplayCode } from '../../domain/codes';
 import { groupMovementItems } from '../../domain/dispatchLists';
+import { getItemSubtitle } from '../../domain/itemText';
 import { isReturnedOnMovement } from '../../domain/jobs';
 import type { Item, Movement } from '../../domain/records';
-import { describeItem } from '../../scanner/picker/describeItem';
 import { CardList } from '../../shared/components/CardList';
 import { Icon } from '../../shared/components/Icon';
 import { ItemIconTile } from '../../shared/components/ItemIconTile';
@@ -34,7 +34,7 @@ export function DispatchItemList({ movement, header, onReturnByHand }: DispatchI
       testID: `${isReturned ? 'returned' : 'out'}-${getDisplayCode(item) ?? item.id}`,
       left: <ItemIconTile item={item} tone={isReturned ? 'success' : undefined} />,
       title: item.name,
-      subtitle: describeItem(item),
+      subtitle: getItemSubtitle(item),
     };
     if (!isReturned && onReturnByHand) {
       const action = { label: t('detail.returnByHand'), onPress: () => onReturnByHand(item.id) };

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { getMovementName } from '../../domain/jobs';
 import type { Movement } from '../../domain/records';
-import { joinLines, joinParts } from '../../scanner/check/checkText';
 import { Chip } from '../../shared/components/Chip';
 import { IconTile } from '../../shared/components/IconTile';
 import { ListRow } from '../../shared/components/ListRow';
+import { joinLines, joinParts } from '../../shared/utils/joinText';
 import { useMovementSummary } from './useMovementSummary';
 
 export function DispatchRow({

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { listMovements } from '../../domain/dispatchLists';
 import type { Movement } from '../../domain/records';
-import { joinParts } from '../../scanner/check/checkText';
 import { DISPATCH_DRAFT } from '../../scanner/check/dispatchDraft';
 import { Banner } from '../../shared/components/Banner';
 import { CardList } from '../../shared/components/CardList';
@@ -13,6 +12,7 @@ import { FilterChips } from '../../shared/components/FilterChips';
 import { Header } from '../../shared/components/Header';
 import { Screen } from '../../shared/components/Screen';
 import type { RootScreenProps } from '../../shared/routes';
+import { joinParts } from '../../shared/utils/joinText';
 import { SyncBanner } from '../../sync/components/SyncBanner';
 import { useRecords, useStoredValue } from '../../sync/hooks';
 import { useSession } from '../../sync/SessionContext';

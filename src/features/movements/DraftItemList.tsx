@@ -2,16 +2,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isBlockedStatus } from '../../domain/itemStatus';
+import { getItemSubtitle } from '../../domain/itemText';
 import { findOpenJobs } from '../../domain/jobs';
 import type { Item } from '../../domain/records';
-import { describeConflicts, joinLines } from '../../scanner/check/checkText';
+import { describeConflicts } from '../../scanner/check/checkText';
 import { removeFromDraft } from '../../scanner/check/dispatchDraft';
-import { describeItem } from '../../scanner/picker/describeItem';
 import { CardList } from '../../shared/components/CardList';
 import { IconButton } from '../../shared/components/IconButton';
 import { ItemIconTile } from '../../shared/components/ItemIconTile';
 import { ListRow } from '../../shared/components/ListRow';
 import { useSaveErrorToast } from '../../shared/hooks/useSaveErrorToast';
+import { joinLines } from '../../shared/utils/joinText';
 import { useSession } from '../../sync/SessionContext';
 
 interface DraftItemListProps {
@@ -34,7 +35,7 @@ function DraftItemRow({ item }: { item: Item }): ReactElement {
       left={<ItemIconTile item={item} tone={isBlocked ? 'danger' : conflictTone} />}
       title={item.name}
       subtitle={joinLines([
-        describeItem(item),
+        getItemSubtitle(item),
         isBlocked && tCheck(`common:itemStatus.${item.status}`),
         ...conflicts,
       ])}

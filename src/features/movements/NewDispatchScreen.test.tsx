@@ -26,7 +26,8 @@ it('refuses to save an item that entered maintenance after it was added', async 
     return getSession().syncNow();
   });
   await pressControl('Save dispatch');
-  expect(await screen.findAllByText(/Stage monitor · ITEM-1 can’t go out/)).not.toHaveLength(0);
+  // The message shows beside the list and in the toast.
+  expect(await screen.findAllByText(/Stage monitor · ITEM-1 can’t go out/)).toHaveLength(2);
   expect(getSession().view.getMovements()).toEqual([]);
 });
 

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
 import type { DispatchField } from '../../domain/dispatches';
+import { getItemLabel } from '../../domain/itemText';
 import type { FieldError, FieldErrors } from '../../domain/validation';
-import { describeItem } from '../../scanner/check/checkText';
 
 type MovementsTranslator = TFunction<['movements', 'check', 'common']>;
 
@@ -18,7 +18,7 @@ function describeError(t: MovementsTranslator, field: DispatchField, error: Fiel
       return t('errors.pastDate');
     case 'blockedItems': {
       const [item] = error.items;
-      return t('errors.blockedItems', { count: error.items.length, item: item ? describeItem(item) : '' });
+      return t('errors.blockedItems', { count: error.items.length, item: item ? getItemLabel(item) : '' });
     }
     default:
       return t(field === 'entries' ? 'errors.itemsRequired' : 'errors.destinationRequired');

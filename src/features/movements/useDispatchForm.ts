@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { planSaveDispatch, validateDispatchForm, type DispatchForm } from '../../domain/dispatches';
 import { findOpenJobs, getJobName } from '../../domain/jobs';
-import { joinLines } from '../../scanner/check/checkText';
 import { DISPATCH_DRAFT } from '../../scanner/check/dispatchDraft';
 import type { ScanFeedbackState } from '../../scanner/input/useScanFeedback';
 import { useDialog } from '../../shared/hooks/useDialog';
 import { useSaveErrorToast } from '../../shared/hooks/useSaveErrorToast';
 import { useToast } from '../../shared/hooks/useToast';
 import { toDateKey } from '../../shared/utils/dates';
+import { joinLines } from '../../shared/utils/joinText';
 import { useRecords, useStoredValue } from '../../sync/hooks';
 import { useSession } from '../../sync/SessionContext';
 import { useServerNow } from '../../sync/useServerNow';

@@ -6,7 +6,7 @@ import { useServices } from '../../shared/services/ServicesContext';
 
 const REFRESH_INTERVAL_MS = 500;
 /** A reader that is silent for this long leaves the list, and a search this long without one reports none. */
-export const ADVERTISEMENT_TIMEOUT_MS = 8_000;
+const ADVERTISEMENT_TIMEOUT_MS = 8_000;
 
 export interface ReaderSearch {
   status: 'searching' | 'noneFound' | 'failed';

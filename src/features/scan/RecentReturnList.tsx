@@ -5,11 +5,11 @@ import { getDisplayCode } from '../../domain/codes';
 import { getJobName } from '../../domain/jobs';
 import type { RecentReturn } from '../../domain/recentReturns';
 import type { UndoEntry } from '../../domain/records';
-import { joinLines, joinParts } from '../../scanner/check/checkText';
 import { CardList } from '../../shared/components/CardList';
 import { ItemIconTile } from '../../shared/components/ItemIconTile';
 import { ListRow } from '../../shared/components/ListRow';
 import { useFormat } from '../../shared/i18n/useFormat';
+import { joinLines, joinParts } from '../../shared/utils/joinText';
 
 interface RecentReturnListProps {
   returns: readonly RecentReturn[];

@@ -8,6 +8,7 @@ import { LinkButton } from '../../shared/components/LinkButton';
 import { Text } from '../../shared/components/Text';
 import { useFormat } from '../../shared/i18n/useFormat';
 import { spacing } from '../../shared/theme/tokens';
+import { joinParts } from '../../shared/utils/joinText';
 import type { AttentionEntry } from '../../store/outbox';
 import { useRecords } from '../../sync/hooks';
 import { useSession } from '../../sync/SessionContext';
@@ -22,7 +23,7 @@ export function AttentionCard({ entry }: { entry: AttentionEntry }): ReactElemen
   const [name = '', ...otherNames] = names;
   const namesText =
     otherNames.length > 0 ? t('attention.moreItems', { name, count: otherNames.length }) : name;
-  const subject = [namesText, jobName].filter(Boolean).join(' · ');
+  const subject = joinParts([namesText, jobName]);
 
   return (
     <Card style={styles.card}>

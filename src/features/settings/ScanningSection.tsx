@@ -9,6 +9,7 @@ import { RowGroup } from '../../shared/components/RowGroup';
 import { SectionHeader } from '../../shared/components/SectionHeader';
 import { SwitchRow } from '../../shared/components/SwitchRow';
 import { usePreferences } from '../../shared/preferences/usePreferences';
+import { joinParts } from '../../shared/utils/joinText';
 
 export function ScanningSection(): ReactElement {
   const { t } = useTranslation('settings');
@@ -22,7 +23,7 @@ export function ScanningSection(): ReactElement {
       <RowGroup>
         <ListRow
           title={t('reader.title')}
-          subtitle={[readerName, t(`reader.connection.${connection}`)].filter(Boolean).join(' · ')}
+          subtitle={joinParts([readerName, t(`reader.connection.${connection}`)])}
           left={<IconTile icon="bluetooth" tone={connection === 'connected' ? 'info' : 'neutral'} />}
           hasChevron
           onPress={() => navigation.navigate('ReaderPairing')}

@@ -7,16 +7,16 @@ import { LinkButton } from '../../shared/components/LinkButton';
 import { ListRow } from '../../shared/components/ListRow';
 import { RowGroup } from '../../shared/components/RowGroup';
 import { SectionHeader } from '../../shared/components/SectionHeader';
-import { useNow } from '../../shared/hooks/useNow';
 import { useFormat } from '../../shared/i18n/useFormat';
 import { useSyncStatus } from '../../sync/hooks';
 import { useSession } from '../../sync/SessionContext';
+import { useServerNow } from '../../sync/useServerNow';
 
 export function SyncSection(): ReactElement {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const format = useFormat();
-  const nowMs = useNow();
+  const nowMs = useServerNow();
   const session = useSession();
   const { pendingUploadCount, attentionEntries, isSyncing, lastSyncAtMs } = useSyncStatus((status) => status);
   const hasPendingUploads = pendingUploadCount > 0;

@@ -1,3 +1,4 @@
+import { getMovementName } from '../../domain/jobs';
 import type { Operation, ScanStage } from '../../domain/records';
 import type { RecordView } from '../../domain/recordView';
 import type { AttentionEntry } from '../../store/outbox';
@@ -43,7 +44,7 @@ function getAction(operation: Operation): EntryAction {
   return operation.scanEvents?.at(-1)?.stage ?? 'other';
 }
 
-function listNames(operation: Operation, view: RecordView): string[] {
+function listSubjectNames(operation: Operation, view: RecordView): string[] {
   const { items = [], attendance = [], scanEvents = [], codeAssignments = [], incidents = [] } = operation;
   const { maintenanceOrders = [], scanReversals = [] } = operation;
   const itemRecords = [
@@ -65,7 +66,7 @@ function findJobName(operation: Operation, view: RecordView): string | null {
   const scan = operation.scanEvents?.at(-1);
   const movement =
     operation.movements?.[0] ?? (scan?.movementId ? view.getMovement(scan.movementId) : undefined);
-  if (movement) return movement.destination || movement.reason;
+  if (movement) return getMovementName(movement);
   const eventId = (scan ?? operation.incidents?.[0] ?? operation.attendance?.[0] ?? operation.punches?.[0])
     ?.eventId;
   return eventId ? (view.getEvent(eventId)?.name ?? null) : null;
@@ -85,7 +86,7 @@ export function summarizeEntry(entry: AttentionEntry, view: RecordView): EntrySu
   const { operation } = entry;
   return {
     action: getAction(operation),
-    names: listNames(operation, view),
+    names: listSubjectNames(operation, view),
     jobName: findJobName(operation, view),
     enteredText: operation.incidents?.[0]?.description ?? operation.codeAssignments?.[0]?.code ?? null,
   };

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { listFuturePunches } from '../../domain/punches';
 import { Banner } from '../../shared/components/Banner';
 import { useFormat } from '../../shared/i18n/useFormat';
+import { joinLines, joinParts } from '../../shared/utils/joinText';
 import { useRecords } from '../../sync/hooks';
 
 /** Lists the punches that a wrong clock dated in the future, which the rest of the screen leaves out. */
@@ -14,13 +15,15 @@ export function FuturePunchBanner({ nowMs }: { nowMs: number }): ReactElement | 
   if (punches.length === 0) return null;
 
   const count = punches.length;
-  const punchLines = punches.map(({ type, at }) => `${t(`punches.type.${type}`)} · ${formatDateTime(at)}`);
+  const punchLines = punches.map(({ type, at }) =>
+    joinParts([t(`punches.type.${type}`), formatDateTime(at)]),
+  );
   return (
     <Banner
       tone="danger"
       icon="clock-alert-outline"
       title={t('futurePunches.title', { count })}
-      message={[...punchLines, t('futurePunches.message')].join('\n')}
+      message={joinLines([...punchLines, t('futurePunches.message')])}
     />
   );
 }

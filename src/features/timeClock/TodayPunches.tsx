@@ -10,6 +10,7 @@ import { RowGroup } from '../../shared/components/RowGroup';
 import { SectionHeader } from '../../shared/components/SectionHeader';
 import { Text } from '../../shared/components/Text';
 import { useFormat } from '../../shared/i18n/useFormat';
+import { joinParts } from '../../shared/utils/joinText';
 import { useRecords } from '../../sync/hooks';
 import { PUNCH_APPEARANCES } from './punchAppearances';
 
@@ -50,7 +51,7 @@ function PunchRow({ punch, nowMs }: { punch: Punch; nowMs: number }): ReactEleme
       testID="punch-row"
       left={<IconTile {...PUNCH_APPEARANCES[punch.type]} />}
       title={t(`punches.type.${punch.type}`)}
-      subtitle={notes.filter(Boolean).join(' · ')}
+      subtitle={joinParts(notes)}
       right={
         <Text variant="rowTitle" isTabular>
           {isSameDay(at, nowMs) ? formatTime(at) : `${formatWeekday(at)} ${formatTime(at)}`}

@@ -4,7 +4,7 @@ import type { AppStateMonitor, Unsubscribe } from '../../shared/services/types';
 export const LOCATION_TIMEOUT_MS = 3000;
 
 /**
- * Resolves to null when the location is denied, fails or is slow, so that it never holds back a punch.
+ * Resolves to null when the location is denied, fails or is slow, so that it never blocks a punch.
  * Also resolves to null in the background, where timers stop and the system can end the process.
  */
 export function findCoordinates(

@@ -2,7 +2,7 @@ import { concatBytes, formatHex, readUint16BE, readUint16LE, readUint32LE, readU
 import type { TagRead } from '../rfidReader';
 import { PACKET_PREFIX, PACKET_TYPE } from './protocol';
 
-export const PACKET_HEADER_BYTES = 8;
+const PACKET_HEADER_BYTES = 8;
 /** A longer declared length means that the stream is misaligned. */
 export const MAX_PACKET_BYTES = 512;
 

@@ -9,8 +9,9 @@ import { ItemIconTile } from '../../shared/components/ItemIconTile';
 import { ItemStatusChip } from '../../shared/components/ItemStatusChip';
 import { ListRow } from '../../shared/components/ListRow';
 import type { ScanTarget } from '../../shared/scanTypes';
+import { joinParts } from '../../shared/utils/joinText';
 import { useSession } from '../../sync/SessionContext';
-import { describeConflicts, describeOutcome, describeSkip, joinParts } from './checkText';
+import { describeConflicts, describeOutcome, describeSkip } from './checkText';
 
 interface CaseRowProps {
   evaluation: ItemEvaluation;

@@ -1,5 +1,6 @@
 import { getDisplayCode } from '../../domain/codes';
 import type { AcceptedItem, SkippedItem } from '../../domain/evaluateScan';
+import { getCodeOrName, getItemLabel } from '../../domain/itemText';
 import { getJobName } from '../../domain/jobs';
 import type { CheckRequest, CheckResult } from '../../domain/planChecks';
 import { toCheckRequest } from '../../domain/planChecks';
@@ -8,17 +9,15 @@ import type { RecordView } from '../../domain/recordView';
 import type { UnlistedOptions } from '../../domain/unlistedItems';
 import type { LabelledAction } from '../../shared/components/LinkButton';
 import type { CodeRead, ScanTarget } from '../../shared/scanTypes';
+import { joinLines, joinParts } from '../../shared/utils/joinText';
 import type { ScanFeedback } from '../input/useScanFeedback';
 import type { CheckTranslator } from './checkText';
 import {
-  describeItem,
   describeOtherJobs,
   describeOutcome,
   describeSkip,
   describeSkippedItems,
   getOutcome,
-  joinLines,
-  joinParts,
 } from './checkText';
 
 export interface FeedbackContext {
@@ -72,7 +71,7 @@ export function createAcceptedFeedback(context: FeedbackContext, accepted: Accep
     title: accepted.item.name,
     detail: joinLines([
       joinParts([describeOutcome(t, target), getDisplayCode(accepted.item)]),
-      replacedItem && t('swappedFor', { code: getDisplayCode(replacedItem) ?? replacedItem.name }),
+      replacedItem && t('swappedFor', { code: getCodeOrName(replacedItem) }),
       result.foundItems.length > 0 && t('found'),
       ...describeOtherJobs(t, view, target, [accepted]),
     ]),
@@ -82,7 +81,7 @@ export function createAcceptedFeedback(context: FeedbackContext, accepted: Accep
 
 export function createSkippedFeedback({ t, result }: FeedbackContext, skipped: SkippedItem): ScanFeedback {
   const title = describeSkip(t, skipped);
-  const item = describeItem(skipped.item);
+  const item = getItemLabel(skipped.item);
   if (skipped.kind === 'blocked') {
     const actions = [createDismissAction(t('common:actions.ok'))];
     return { cue: 'refusal', title, detail: t('blockedDetail', { item }), actions, isPersistent: true };
@@ -103,7 +102,7 @@ export function createUnlistedFeedback(
   if (swap) {
     const { replacedItem } = swap;
     actions.push({
-      label: t('unlisted.swap', { code: getDisplayCode(replacedItem) ?? replacedItem.name }),
+      label: t('unlisted.swap', { code: getCodeOrName(replacedItem) }),
       onPress: () => onCheck(target, { kind: 'swap', itemId: item.id, replacedItemId: replacedItem.id }),
     });
   }

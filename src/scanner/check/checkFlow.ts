@@ -1,5 +1,6 @@
 import { shouldOpenCase } from '../../domain/cases';
 import type { ItemEvaluation } from '../../domain/evaluateScan';
+import { getItemLabel } from '../../domain/itemText';
 import type { CheckRequest, CheckResult } from '../../domain/planChecks';
 import type { UndoEntry } from '../../domain/records';
 import { planUndo } from '../../domain/undo';
@@ -18,7 +19,6 @@ import {
   createUnlistedFeedback,
 } from './checkFeedback';
 import type { CheckTranslator } from './checkText';
-import { describeItem } from './checkText';
 import { commitChecks, commitScan, getCheckTarget } from './commitChecks';
 import { removeFromDraft } from './dispatchDraft';
 
@@ -57,7 +57,7 @@ export function createCheckFlow({
       return;
     }
     const item = itemIds.length === 1 ? session.view.getItem(itemId) : undefined;
-    const detail = item ? describeItem(item) : t('common:itemCount', { count: itemIds.length });
+    const detail = item ? getItemLabel(item) : t('common:itemCount', { count: itemIds.length });
     showFeedback({ cue: 'repeat', tone: 'info', title: t('undo.done'), detail });
   }
 

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 
-import { getDisplayCode } from '../../domain/codes';
 import type { AcceptedItem, SkippedItem } from '../../domain/evaluateScan';
 import type { Job } from '../../domain/jobs';
 import { getJobName } from '../../domain/jobs';
@@ -13,20 +12,6 @@ import type { ScanTarget } from '../../shared/scanTypes';
 export type CheckTranslator = TFunction<['check', 'common']>;
 
 const MAX_LISTED_NAME_COUNT = 3;
-
-type OptionalText = string | null | undefined | false;
-
-export function joinParts(parts: OptionalText[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
-export function joinLines(lines: OptionalText[]): string {
-  return lines.filter(Boolean).join('\n');
-}
-
-export function describeItem(item: Item): string {
-  return joinParts([item.name, getDisplayCode(item)]);
-}
 
 export function describeSkip(t: CheckTranslator, skipped: SkippedItem): string {
   return skipped.kind === 'blocked' ? t(`common:itemStatus.${skipped.status}`) : t(`skip.${skipped.kind}`);
@@ -71,7 +56,7 @@ export function describeOtherJobs(
   return Array.from(new Set(lines));
 }
 
-function listNames(t: CheckTranslator, items: readonly Item[]): string {
+function joinItemNames(t: CheckTranslator, items: readonly Item[]): string {
   const names = items
     .slice(0, MAX_LISTED_NAME_COUNT)
     .map((item) => item.name)
@@ -100,6 +85,6 @@ export function describeSkippedItems(
     itemsByReason.set(reason, items);
   }
   return Array.from(itemsByReason, ([reason, items]) =>
-    t('summary.skipped', { reason, names: listNames(t, items) }),
+    t('summary.skipped', { reason, names: joinItemNames(t, items) }),
   );
 }

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { getMovementName } from '../../domain/jobs';
 import type { ScanTarget } from '../../shared/scanTypes';
+import { joinParts } from '../../shared/utils/joinText';
 import { useRecords } from '../../sync/hooks';
-import { joinParts } from './checkText';
 
 /** Names the stage and the job that reads are checked against. */
 export function useTargetLabel(target: ScanTarget): string {

@@ -7,7 +7,7 @@ import type { Tone } from '../../shared/theme/colors';
 import { spacing } from '../../shared/theme/tokens';
 import type { ScanFeedbackState } from './useScanFeedback';
 
-export const CUE_TONES: Record<ScanCue, Tone> = { success: 'success', repeat: 'warning', refusal: 'danger' };
+const CUE_TONES: Record<ScanCue, Tone> = { success: 'success', repeat: 'warning', refusal: 'danger' };
 
 /** Floats at the bottom of its parent. */
 export function FeedbackToast({ scanFeedback }: { scanFeedback: ScanFeedbackState }): ReactElement | null {

@@ -20,7 +20,7 @@ interface ScanSheetProps {
 
 /** A full-screen scanner for a form that needs one code. */
 export function ScanSheet({ isVisible, ...contentProps }: ScanSheetProps): ReactElement {
-  // A modal covers every screen, so it steps aside while the user pairs a reader.
+  // A modal covers every screen, so it is hidden while the user pairs a reader.
   const isShown = useIsFocused() && isVisible;
   return (
     <Modal

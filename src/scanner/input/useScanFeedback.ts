@@ -7,7 +7,7 @@ import { useServices } from '../../shared/services/ServicesContext';
 import type { Tone } from '../../shared/theme/colors';
 import { useScanCue } from './useScanCue';
 
-export const FEEDBACK_DURATION_MS = 7_000;
+const FEEDBACK_DURATION_MS = 7_000;
 
 export interface ScanFeedback {
   cue: ScanCue;

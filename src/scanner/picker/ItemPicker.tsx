@@ -2,6 +2,7 @@ import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findItemByRead } from '../../domain/codes';
+import { getItemSubtitle } from '../../domain/itemText';
 import type { Item } from '../../domain/records';
 import { searchItems } from '../../domain/search';
 import { CardList } from '../../shared/components/CardList';
@@ -16,7 +17,6 @@ import { Screen } from '../../shared/components/Screen';
 import { SearchField } from '../../shared/components/SearchField';
 import { useRecords } from '../../sync/hooks';
 import { useSession } from '../../sync/SessionContext';
-import { describeItem } from './describeItem';
 
 interface ItemPickerProps {
   title: string;
@@ -74,7 +74,7 @@ export function ItemPicker({ title, onPick, onScan, onBack }: ItemPickerProps): 
         renderRow={(item) => (
           <ListRow
             title={item.name}
-            subtitle={describeItem(item)}
+            subtitle={getItemSubtitle(item)}
             left={<ItemIconTile item={item} />}
             right={<ItemStatusChip status={item.status} />}
             onPress={() => onPick(item)}

@@ -1,19 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDisplayCode } from '../../domain/codes';
+import { getCodeOrName, getItemSubtitle } from '../../domain/itemText';
 import { getJobName } from '../../domain/jobs';
 import type { Item } from '../../domain/records';
 import type { SweepCandidate } from '../../domain/sweep';
 import { CheckboxRow } from '../../shared/components/CheckboxRow';
 import { Chip } from '../../shared/components/Chip';
-import { IconTile } from '../../shared/components/IconTile';
 import { ItemIconTile } from '../../shared/components/ItemIconTile';
 import { ListRow } from '../../shared/components/ListRow';
-import { useCheckText } from '../check/useCheckText';
-import { describeItem } from '../picker/describeItem';
+import { describeSkip } from '../check/checkText';
 import type { SweepRow } from './sweepRows';
+import { UnknownTagRow } from './UnknownTagRow';
 
 interface SweepRowViewProps {
   row: SweepRow;
@@ -23,8 +21,7 @@ interface SweepRowViewProps {
 
 export function SweepRowView({ row, isTicked, onTick }: SweepRowViewProps): ReactElement {
   const { t } = useTranslation('sweep');
-  const navigation = useNavigation();
-  const { describeSkip } = useCheckText();
+  const { t: tCheck } = useTranslation(['check', 'common']);
 
   function describeCandidate({
     item,
@@ -43,7 +40,7 @@ export function SweepRowView({ row, isTicked, onTick }: SweepRowViewProps): Reac
     return (
       <CheckboxRow
         title={item.name}
-        subtitle={describeItem(item, detail)}
+        subtitle={getItemSubtitle(item, detail)}
         left={<ItemIconTile item={item} tone={isWarning ? 'warning' : 'neutral'} />}
         isChecked={isTicked}
         onChange={onTick}
@@ -62,11 +59,7 @@ export function SweepRowView({ row, isTicked, onTick }: SweepRowViewProps): Reac
     }
     case 'swap': {
       const { item, replacedItem } = row.swap;
-      return renderCheckbox(
-        item,
-        t('reasons.swapFor', { code: getDisplayCode(replacedItem) ?? replacedItem.name }),
-        true,
-      );
+      return renderCheckbox(item, t('reasons.swapFor', { code: getCodeOrName(replacedItem) }), true);
     }
     case 'skipped': {
       const { item, kind } = row.skipped;
@@ -74,23 +67,13 @@ export function SweepRowView({ row, isTicked, onTick }: SweepRowViewProps): Reac
       return (
         <ListRow
           title={item.name}
-          subtitle={describeItem(item, item.status === 'lost' ? t('reasons.lost') : item.category)}
+          subtitle={getItemSubtitle(item, item.status === 'lost' ? t('reasons.lost') : item.category)}
           left={<ItemIconTile item={item} />}
-          right={isRefused && <Chip label={describeSkip(row.skipped)} tone="danger" />}
+          right={isRefused && <Chip label={describeSkip(tCheck, row.skipped)} tone="danger" />}
         />
       );
     }
     case 'unknown':
-      return (
-        <ListRow
-          title={t('notRegistered')}
-          subtitle={row.key}
-          left={<IconTile icon="help" tone="danger" />}
-          action={{
-            label: t('register'),
-            onPress: () => navigation.navigate('RegisterItem', { read: { code: row.key, method: 'rfid' } }),
-          }}
-        />
-      );
+      return <UnknownTagRow epc={row.key} />;
   }
 }

@@ -2,8 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../shared/components/Button';
-import { Header } from '../../shared/components/Header';
-import { RemovedState } from '../../shared/components/RemovedState';
+import { RemovedScreen } from '../../shared/components/RemovedScreen';
 import { Screen } from '../../shared/components/Screen';
 import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
 import type { RootScreenProps } from '../../shared/routes';
@@ -48,13 +47,7 @@ export function SweepScreen({ navigation, route }: RootScreenProps<'Sweep'>): Re
     );
   }
 
-  if (isRemoved) {
-    return (
-      <Screen header={<Header title={t('title')} onBack={leaveScreen} />}>
-        <RemovedState onBack={leaveScreen} />
-      </Screen>
-    );
-  }
+  if (isRemoved) return <RemovedScreen title={t('title')} onBack={leaveScreen} />;
   return (
     <Screen
       header={

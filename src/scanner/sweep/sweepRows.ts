@@ -10,7 +10,7 @@ export type SweepRow =
   | { kind: 'skipped'; key: string; skipped: SkippedItem }
   | { kind: 'unknown'; key: string };
 
-/** The user's ticks by row key. They outlast a recomputed preview; other rows keep their default. */
+/** The user's ticks by row key. They persist when the preview is recomputed; other rows keep their default. */
 export type Ticks = ReadonlyMap<string, boolean>;
 
 function toSkippedRow(skipped: SkippedItem): SweepRow {

@@ -10,7 +10,6 @@ export type PhotoResponse = Schemas['PhotoResponse'];
 export type PullResponse = Schemas['PullResponse'];
 export type PushRequest = Schemas['PushRequest'];
 export type PushResponse = Schemas['PushResponse'];
-export type WireOperation = Schemas['Operation'];
 export type RecordResult = Schemas['RecordResult'];
 export type RejectionReason = Schemas['RejectionReason'];
 export type HistoryPage = Schemas['HistoryPage'];

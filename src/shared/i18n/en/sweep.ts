@@ -29,8 +29,6 @@ export const sweep = {
     swapFor: 'Swap for {{code}}',
     lost: 'Was reported lost',
   },
-  notRegistered: 'Not registered',
-  register: 'Register',
   tickAll: 'Tick all',
   untickAll: 'Untick all',
   swapAll: 'Swap all',

@@ -31,8 +31,6 @@ export const sweep: Translation['sweep'] = {
     swapFor: 'Cambiar por {{code}}',
     lost: 'Se dio por perdido',
   },
-  notRegistered: 'Sin registrar',
-  register: 'Registrar',
   tickAll: 'Marcar todos',
   untickAll: 'Desmarcar',
   swapAll: 'Cambiar todos',

@@ -34,8 +34,6 @@ export const sweep: Translation['sweep'] = {
     swapFor: 'Trocar por {{code}}',
     lost: 'Foi dado como perdido',
   },
-  notRegistered: 'Não cadastrado',
-  register: 'Cadastrar',
   tickAll: 'Marcar todos',
   untickAll: 'Desmarcar',
   swapAll: 'Trocar todos',

@@ -9,7 +9,7 @@ import type { CredentialValues } from './useCredentialForm';
 
 const CODE_PATTERN = /^\s*\d{6}\s*$/;
 
-export function CodeField({
+export function EmailCodeField({
   form,
   onSubmit,
 }: {
