@@ -3,11 +3,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createSignInApi } from '../shared/api/signInApi';
 import type { PasswordChange, SessionResponse } from '../shared/api/types';
 import type { SyncServices } from '../shared/services/types';
+import { waitAtMost } from '../shared/utils/waitAtMost';
 import { openDeviceAccounts, type WaitingUploads } from '../store/deviceAccounts';
 import { createTaskQueue } from '../shared/utils/taskQueue';
 import { createSession } from './createSession';
 import type { Session } from './session';
-import { waitAtMost } from './waitAtMost';
 
 const SIGN_OUT_SYNC_TIMEOUT_MS = 5_000;
 

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, useSyncExternalStore, type DependencyList } from 'react';
+import { useCallback, useMemo, useSyncExternalStore, type DependencyList } from 'react';
 import { useStore } from 'zustand';
 
 import type { RecordView } from '../domain/recordView';
@@ -9,10 +9,6 @@ import type { ViewState } from '../store/userStore';
 import { useSession } from './SessionContext';
 import type { SyncStatus } from './syncStatus';
 import { useFocusedStore } from './useFocusedStore';
-import { waitAtMost } from './waitAtMost';
-
-/** On a link that drops packets, a cycle lasts until its requests time out. */
-const MAX_SPINNER_DURATION_MS = 10_000;
 
 export function useUser(): User {
   return useStore(useSession().userState);
@@ -41,17 +37,6 @@ export function useSyncStatus<Result>(select: (status: SyncStatus) => Result): R
 
 export function useAttentionEntries(): AttentionEntry[] {
   return useSyncStatus((status) => status.attentionEntries);
-}
-
-/** Props for a list or a `RefreshControl`. Only the user's own refresh shows the spinner. */
-export function usePullToRefresh(): { refreshing: boolean; onRefresh: () => void } {
-  const session = useSession();
-  const [refreshing, setRefreshing] = useState(false);
-  const onRefresh = useCallback(() => {
-    setRefreshing(true);
-    void waitAtMost(session.syncNow(), MAX_SPINNER_DURATION_MS).then(() => setRefreshing(false));
-  }, [session]);
-  return { refreshing, onRefresh };
 }
 
 export function useStoredValue<Value>(

@@ -23,7 +23,7 @@ export function FuturePunchBanner({ nowMs }: { nowMs: number }): ReactElement | 
       tone="danger"
       icon="clock-alert-outline"
       title={t('futurePunches.title', { count })}
-      message={joinLines([...punchLines, t('futurePunches.message')])}
+      message={joinLines([t('futurePunches.message'), ...punchLines])}
     />
   );
 }

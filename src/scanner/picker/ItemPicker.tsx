@@ -67,7 +67,7 @@ export function ItemPicker({ title, onPick, onScan, onBack }: ItemPickerProps): 
       }
     >
       <CardList
-        key={query}
+        scrollResetKey={query}
         sections={sections}
         getRowKey={(item) => item.id}
         empty={emptyState}
