@@ -89,7 +89,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingTop: spacing.lg,
     paddingBottom: sizes.control + spacing.xl,
   },
-  // No height is kept free for the toast, which covers the frame's lower half instead.
-  compactViewfinder: { paddingTop: spacing.md, paddingBottom: spacing.lg },
+  // The toast covers the frame's lower corners instead of having its own space.
+  compactViewfinder: { paddingTop: spacing.xs, paddingBottom: sizes.touchTarget },
   frame: { flex: 1, maxHeight: MAX_FRAME_SIZE },
 }));
