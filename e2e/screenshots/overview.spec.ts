@@ -6,8 +6,16 @@ import { expect, test } from '../support/screenshotFixtures';
 const EVENT_NAME = 'Harbour Jazz Night';
 const UNLISTED_TAG_COUNT = 3;
 const UNKNOWN_TAG_COUNT = 2;
+/** The demo company's first event is under way at this hour. */
+const LOCAL_HOUR = 11;
 
-test.use({ companySpec: 'demo' });
+/** The sign of an `Etc/GMT` zone is the opposite of its UTC offset. */
+function getTimeZoneAtHour(localHour: number): string {
+  const hoursBehindUtc = new Date().getUTCHours() - localHour;
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}
+
+test.use({ companySpec: 'demo', timezoneId: getTimeZoneAtHour(LOCAL_HOUR) });
 
 test('the pictures of the README', async ({ phone, company, capture }) => {
   const eventId = company.getEventId(EVENT_NAME);

@@ -42,8 +42,12 @@ export const test = base.extend<Fixtures>({
   companySpec: [{}, { option: true }],
   userKey: ['lead', { option: true }],
   server: ({ request }, provide) => provide(createTestServer(request)),
-  company: async ({ server, companySpec }, provide) =>
-    provide(await (companySpec === 'demo' ? server.createDemoCompany() : server.createCompany(companySpec))),
+  company: async ({ server, companySpec, timezoneId }, provide) =>
+    provide(
+      await (companySpec === 'demo'
+        ? server.createDemoCompany(timezoneId)
+        : server.createCompany(companySpec)),
+    ),
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   pageErrors: async ({}, provide) => {
     const pageErrors: Error[] = [];

@@ -60,7 +60,7 @@ export interface Company {
 export interface TestServer {
   createCompany(spec?: CompanySpec): Promise<Company>;
   /** A copy of the development seed. Item keys are QR codes, and event keys are names. */
-  createDemoCompany(): Promise<Company>;
+  createDemoCompany(timeZone?: string): Promise<Company>;
   /** Waits for the last code that was emailed to `email`. */
   getSignInCode(email: string): Promise<string>;
   revokeTokens(userId: string): Promise<void>;
@@ -107,7 +107,7 @@ export function createTestServer(request: APIRequestContext): TestServer {
 
   return {
     createCompany: (spec = {}) => postCompany('/dev/companies', spec),
-    createDemoCompany: () => postCompany('/dev/companies/demo', { timeZone: 'UTC' }),
+    createDemoCompany: (timeZone = 'UTC') => postCompany('/dev/companies/demo', { timeZone }),
     async getSignInCode(email) {
       const path = `/dev/sign-in-code?email=${encodeURIComponent(email)}`;
       await expect(() => fetchJson(path)).toPass();

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { FilterChips } from '../../shared/components/FilterChips';
+import { useCompactLayout } from '../../shared/hooks/useCompactLayout';
 import { useRecords } from '../../sync/hooks';
 import { listCategories, suggestCategories } from './categories';
 
@@ -10,8 +11,10 @@ interface CategorySuggestionsProps {
 }
 
 export function CategorySuggestions({ typedText, onSelect }: CategorySuggestionsProps): ReactElement | null {
+  const { cardPadding } = useCompactLayout();
   const items = useRecords((view) => view.getItems(), []);
   const categories = useMemo(() => listCategories(items), [items]);
   const options = suggestCategories(categories, typedText).map((value) => ({ value, label: value }));
-  return options.length > 0 ? <FilterChips options={options} value={typedText} onChange={onSelect} /> : null;
+  if (options.length === 0) return null;
+  return <FilterChips options={options} value={typedText} onChange={onSelect} parentPadding={cardPadding} />;
 }

@@ -59,6 +59,7 @@ export function RegisterItemScreen({ route, navigation }: RootScreenProps<'Regis
           name="name"
           rules={{ validate: () => getFieldError('name') }}
           label={t('register.name')}
+          placeholder={t('register.namePlaceholder')}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('category')}
@@ -68,6 +69,7 @@ export function RegisterItemScreen({ route, navigation }: RootScreenProps<'Regis
           name="category"
           rules={{ validate: () => getFieldError('category') }}
           label={t('register.category')}
+          placeholder={t('register.categoryPlaceholder')}
         />
         <CategorySuggestions
           typedText={category}

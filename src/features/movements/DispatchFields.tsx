@@ -22,6 +22,7 @@ export function DispatchFields({ formState }: { formState: DispatchFormState }):
       <Card>
         <TextField
           label={t('form.destination')}
+          placeholder={t('form.destinationPlaceholder')}
           value={form.destination}
           onChangeText={(destination) => updateDetails({ destination })}
           error={errors.destination}
@@ -32,6 +33,7 @@ export function DispatchFields({ formState }: { formState: DispatchFormState }):
         <TextField
           ref={reasonRef}
           label={t('form.reason')}
+          placeholder={t('form.reasonPlaceholder')}
           hint={t('form.reasonHint')}
           value={form.reason}
           onChangeText={(reason) => updateDetails({ reason })}

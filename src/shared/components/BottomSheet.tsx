@@ -65,6 +65,10 @@ const useStyles = createStyles(({ colors }) => ({
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
+    // In the dark theme, the sheet has almost the colour of the backdrop.
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.divider,
     backgroundColor: colors.page,
   },
   titleRow: {

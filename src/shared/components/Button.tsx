@@ -64,7 +64,7 @@ export function Button({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isDark }) => ({
   button: {
     minHeight: sizes.control,
     flexDirection: 'row',
@@ -76,7 +76,11 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.control,
   },
   primary: { backgroundColor: colors.primary },
-  secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.divider },
+  secondary: {
+    backgroundColor: isDark ? colors.tile : colors.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
   danger: { backgroundColor: colors.danger },
   text: { minHeight: sizes.touchTarget },
   flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },

@@ -75,6 +75,8 @@ const useStyles = createStyles(({ colors }) => ({
     maxHeight: '90%',
     alignSelf: 'center',
     borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.card,
   },
   content: { padding: spacing.xl, gap: spacing.sm },

@@ -14,6 +14,8 @@ interface FilterChipsProps<Value> {
   onChange: (value: Value) => void;
   /** Wraps onto more lines instead of scrolling sideways. */
   isWrapping?: boolean;
+  /** The chips scroll through this much of the parent's padding, out to its edge. */
+  parentPadding?: number;
 }
 
 export function FilterChips<Value extends string>({
@@ -21,6 +23,7 @@ export function FilterChips<Value extends string>({
   value,
   onChange,
   isWrapping,
+  parentPadding = spacing.lg,
 }: FilterChipsProps<Value>): ReactElement {
   const styles = useStyles();
   const chips = options.map((option) => {
@@ -47,8 +50,8 @@ export function FilterChips<Value extends string>({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={[styles.row, styles.scrollerContent]}
+      style={[styles.scroller, { marginHorizontal: -parentPadding }]}
+      contentContainerStyle={[styles.row, { paddingHorizontal: parentPadding }]}
     >
       {chips}
     </ScrollView>
@@ -56,9 +59,7 @@ export function FilterChips<Value extends string>({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  // The chips scroll through the parent's padding, out to its edge.
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  scrollerContent: { paddingHorizontal: spacing.lg },
+  scroller: { flexGrow: 0 },
   row: { flexDirection: 'row', columnGap: spacing.sm },
   wrapping: { flexWrap: 'wrap' },
   chip: {

@@ -12,7 +12,6 @@ export const common = {
     hidePassword: 'Hide password',
     ok: 'OK',
     openSettings: 'Open settings',
-    remove: 'Remove',
     retry: 'Try again',
     save: 'Save',
     search: 'Search',

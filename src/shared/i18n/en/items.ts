@@ -80,7 +80,9 @@ export const items = {
   register: {
     title: 'Register item',
     name: 'Name',
+    namePlaceholder: 'For example, Handheld mic',
     category: 'Category',
+    categoryPlaceholder: 'For example, Audio',
     isCase: 'This is a case',
     isCaseHint: 'It holds other items. The office lists its contents.',
     saveAndAdd: 'Save and add another',

@@ -21,7 +21,9 @@ export const movements = {
   form: {
     title: 'New dispatch',
     destination: 'Destination',
+    destinationPlaceholder: 'Where is it going?',
     reason: 'Reason',
+    reasonPlaceholder: 'Loan, sub-hire, test…',
     reasonHint: 'A destination or a reason is enough.',
     expectedReturn: 'Expected back',
     items: 'Items',

@@ -14,7 +14,6 @@ export const common: Translation['common'] = {
     hidePassword: 'Ocultar contraseña',
     ok: 'Aceptar',
     openSettings: 'Abrir ajustes',
-    remove: 'Quitar',
     retry: 'Reintentar',
     save: 'Guardar',
     search: 'Buscar',

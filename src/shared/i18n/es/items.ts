@@ -82,7 +82,9 @@ export const items: Translation['items'] = {
   register: {
     title: 'Nuevo artículo',
     name: 'Nombre',
+    namePlaceholder: 'Por ejemplo, Micrófono',
     category: 'Categoría',
+    categoryPlaceholder: 'Por ejemplo, Audio',
     isCase: 'Es un case',
     isCaseHint: 'Contiene otros artículos. La oficina indica cuáles.',
     saveAndAdd: 'Guardar y añadir otro',

@@ -23,7 +23,9 @@ export const movements: Translation['movements'] = {
   form: {
     title: 'Nueva salida',
     destination: 'Destino',
+    destinationPlaceholder: '¿Adónde va?',
     reason: 'Motivo',
+    reasonPlaceholder: 'Préstamo, prueba…',
     reasonHint: 'Basta con un destino o un motivo.',
     expectedReturn: 'Devolución prevista',
     items: 'Artículos',

@@ -14,7 +14,6 @@ export const common: Translation['common'] = {
     hidePassword: 'Ocultar senha',
     ok: 'OK',
     openSettings: 'Abrir ajustes',
-    remove: 'Remover',
     retry: 'Tentar de novo',
     save: 'Salvar',
     search: 'Buscar',

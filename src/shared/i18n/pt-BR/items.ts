@@ -82,7 +82,9 @@ export const items: Translation['items'] = {
   register: {
     title: 'Cadastrar item',
     name: 'Nome',
+    namePlaceholder: 'Por exemplo, Microfone',
     category: 'Categoria',
+    categoryPlaceholder: 'Por exemplo, Áudio',
     isCase: 'É um case',
     isCaseHint: 'Guarda outros itens. O escritório lista o conteúdo.',
     saveAndAdd: 'Salvar e adicionar outro',

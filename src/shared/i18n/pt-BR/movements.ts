@@ -20,7 +20,9 @@ export const movements: Translation['movements'] = {
   form: {
     title: 'Nova saída',
     destination: 'Destino',
+    destinationPlaceholder: 'Para onde vai?',
     reason: 'Motivo',
+    reasonPlaceholder: 'Empréstimo, teste…',
     reasonHint: 'Basta um destino ou um motivo.',
     expectedReturn: 'Devolução prevista',
     items: 'Itens',
