@@ -4,7 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { useAsyncPress, type PressHandler } from '../hooks/useAsyncPress';
 import { useCompactLayout } from '../hooks/useCompactLayout';
-import { sizes, spacing } from '../theme/tokens';
+import { COMPACT_MAX_FONT_SCALE, sizes, spacing } from '../theme/tokens';
 import { Icon } from './Icon';
 import { LinkButton, type LabelledAction } from './LinkButton';
 import { Text } from './Text';
@@ -46,7 +46,9 @@ export function ListRow({
   const { press } = useAsyncPress(onPress);
   const { fontScale } = useWindowDimensions();
   const { cardPadding } = useCompactLayout();
-  const minTextWidth = (action ? MIN_TEXT_WIDTH_BESIDE_ACTION : MIN_TEXT_WIDTH) * fontScale;
+  // Without the cap, the largest text sizes would wrap a checkbox or a switch too.
+  const textScale = Math.min(fontScale, COMPACT_MAX_FONT_SCALE);
+  const minTextWidth = (action ? MIN_TEXT_WIDTH_BESIDE_ACTION : MIN_TEXT_WIDTH) * textScale;
   const content = (
     <View style={[styles.row, { paddingHorizontal: cardPadding }]}>
       {left}
