@@ -23,7 +23,7 @@ test('the pictures of the README', async ({ phone, company, capture }) => {
     const view = app.getState().session?.view;
     const items = [...(view?.getItems() ?? [])].filter(({ rfidEpc }) => rfidEpc !== null);
     return {
-      listedItems: items.filter((item) => view?.getLine(id, item.id)),
+      listedItems: items.filter((item) => view?.getLine(id, item.id) && item.status !== 'in_maintenance'),
       unlistedItems: items.filter((item) => !view?.getLine(id, item.id) && item.status === 'in_stock'),
     };
   }, eventId);
@@ -34,8 +34,8 @@ test('the pictures of the README', async ({ phone, company, capture }) => {
   await capture('overview-equipment');
 
   await openCheck(phone, eventId, 'pick');
-  await phone.scanCode('SPK0412');
-  await expect(phone.getText('Picked · SPK0412')).toBeVisible();
+  await phone.scanCode('SPK0405');
+  await expect(phone.getText('Picked · SPK0405')).toBeVisible();
   await capture('overview-material-check');
 
   await phone.getButton('Sweep').click();
