@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useRefreshControl } from '../hooks/useRefreshControl';
@@ -47,7 +47,7 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 
 // FlashList lays out every entry that it is given, so a long list starts with this many and doubles on scrolling.
 const INITIAL_ENTRY_COUNT = 50;
-const END_THRESHOLD_SCREEN_COUNT = 2;
+const END_THRESHOLD_SCREEN_COUNT = 3;
 
 /** Stops after at least `maxCount` entries. */
 function flattenSections<Row>(sections: readonly CardListSection<Row>[], maxCount: number): Entry<Row>[] {
@@ -111,9 +111,12 @@ export function CardList<Row>({
     if (scrollResetKey !== undefined) listRef.current?.scrollToTop();
   }, [scrollResetKey]);
 
-  function addEntries(): void {
-    // A hidden list can have no height, and is then always at its end.
-    if (listRef.current?.getWindowSize().height) setMaxCount(2 * maxCount);
+  // Not `onEndReached`, which also fires without scrolling when a hidden list has measured its rows as empty.
+  function addEntriesNearEnd({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const remainingHeight = contentSize.height - contentOffset.y;
+    if (!isComplete && remainingHeight < layoutMeasurement.height * END_THRESHOLD_SCREEN_COUNT)
+      setMaxCount(2 * maxCount);
   }
 
   function renderEntry({ item: entry }: { item: Entry<Row> }): ReactElement {
@@ -143,8 +146,8 @@ export function CardList<Row>({
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      onEndReached={isComplete ? onEndReached : addEntries}
-      onEndReachedThreshold={isComplete ? undefined : END_THRESHOLD_SCREEN_COUNT}
+      onScroll={addEntriesNearEnd}
+      onEndReached={isComplete ? onEndReached : undefined}
     />
   );
 }
