@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,7 +26,7 @@ export function EquipmentScreen(): ReactElement {
   const viewState = useViewState();
   const [typedQuery, setTypedQuery] = useState('');
   const [filter, setFilter] = useState<StatusFilter>('all');
-  const query = useDeferredValue(typedQuery).trim();
+  const query = typedQuery.trim();
   const { isEmpty, matchCount, items } = useCatalogue(viewState, query, filter);
 
   const registerItem = (): void => navigation.navigate('RegisterItem', {});

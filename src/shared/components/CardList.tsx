@@ -19,6 +19,7 @@ export interface CardListSection<Row> {
 }
 
 interface CardListProps<Row> {
+  /** Never from `useDeferredValue` or a transition: FlashList keeps the layouts of a discarded render, and then throws. */
   sections: readonly CardListSection<Row>[];
   getRowKey: (row: Row) => string;
   /** While it and `extraData` keep their identity, only a changed row renders again. */
