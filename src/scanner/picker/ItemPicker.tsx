@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findItemByRead } from '../../domain/codes';
@@ -30,7 +30,7 @@ export function ItemPicker({ title, onPick, onScan, onBack }: ItemPickerProps): 
   const { t } = useTranslation('locate');
   const session = useSession();
   const [typedQuery, setTypedQuery] = useState('');
-  const query = useDeferredValue(typedQuery).trim();
+  const query = typedQuery.trim();
   const items = useRecords((view) => searchItems(view, query), [query]);
   const sections = useMemo(() => [{ key: 'items', rows: items }], [items]);
 
