@@ -120,18 +120,23 @@ export async function loadConfirmedRecords(database: Database): Promise<LoadedRe
 
   const buckets = createEmptyBuckets();
   const records = mapRecordTypes((): Identified[] => []);
-  for (const type of RECORD_TYPES) {
+
+  /** Resolves to whether every bucket of `type` is readable. */
+  async function loadType(type: RecordType): Promise<boolean> {
     const keys = Array.from({ length: bucketCounts[type] }, (_, index) =>
       getBucketKey(generation, type, index),
     );
     const entries = await database.read(keys);
-    if (entries.length < keys.length) return null;
     for (const [, text] of entries) {
       const bucketRecords = parseStoredJson<Identified[]>(text);
-      if (!Array.isArray(bucketRecords)) return null;
+      if (!Array.isArray(bucketRecords)) return false;
       records[type].push(...buckets[type].loadBucket(bucketRecords));
     }
+    return entries.length === keys.length;
   }
+
+  // The storage reads one type while another is parsed.
+  if ((await Promise.all(RECORD_TYPES.map(loadType))).includes(false)) return null;
   return {
     confirmed: createConfirmedRecords(database, generation, buckets),
     position: { cursor, syncEpoch, clockOffsetMs, lastSyncAtMs },
