@@ -3,9 +3,11 @@ import {
   getDefaultScope,
   getEventProgress,
   getEventStatus,
+  getOpeningStage,
   listEventsInScope,
   listEventsOnDay,
 } from './agenda';
+import { countStages } from './progress';
 import type { Event, LineStage } from './records';
 
 function createLocalEvent(id: string, start: string, end: string): Event {
@@ -57,4 +59,13 @@ it.each<[Event['status'], LineStage[], string, number]>([
 ])('reports the progress of a %s event with lines %j', (status, stages, stage, doneCount) => {
   const lines = stages.map((lineStage) => createLine({ stage: lineStage }));
   expect(getEventProgress(lines, status)).toMatchObject({ stage, doneCount, totalCount: stages.length });
+});
+
+it.each<[Event['status'], LineStage[], string]>([
+  ['in_progress', ['loaded', 'loaded'], 'load'],
+  ['done', ['pending', 'loaded'], 'return'],
+  ['done', ['pending', 'picked'], 'pick'],
+])('opens the check of a %s event with lines %j on %s', (status, stages, expectedStage) => {
+  const counts = countStages(stages.map((stage) => createLine({ stage })));
+  expect(getOpeningStage(counts, status)).toBe(expectedStage);
 });

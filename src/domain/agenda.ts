@@ -2,7 +2,7 @@ import { addDays } from 'date-fns';
 
 import type { CheckStage } from '../shared/scanTypes';
 import { toDate } from '../shared/utils/dates';
-import { countStages, getProgress, type Progress, type StageCounts } from './progress';
+import { countStages, getCurrentStage, getProgress, type Progress, type StageCounts } from './progress';
 import type { Event, PickLine, Role } from './records';
 import type { RecordView } from './recordView';
 
@@ -38,6 +38,11 @@ function getHeadlineStage(counts: StageCounts, status: Event['status']): CheckSt
   if (counts.loaded === 0) return 'pick';
   if (status === 'done') return 'return';
   return status === 'planned' && counts.pending > 0 ? 'pick' : 'load';
+}
+
+/** The tab on which Material check opens. After the event, the loaded items are due back. */
+export function getOpeningStage(counts: StageCounts, status: Event['status']): CheckStage {
+  return status === 'done' && counts.loaded > 0 ? 'return' : getCurrentStage(counts);
 }
 
 /** The one count on an event's card. It moves on to the next stage once that stage has begun or is due. */

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getEventStatus } from '../../domain/agenda';
-import { countStages, getCurrentStage } from '../../domain/progress';
+import { getEventStatus, getOpeningStage } from '../../domain/agenda';
+import { countStages } from '../../domain/progress';
 import type { Event } from '../../domain/records';
 import { Button } from '../../shared/components/Button';
 import { Card } from '../../shared/components/Card';
@@ -52,7 +52,7 @@ export function MaterialCard({ event, onOpenCheck }: MaterialCardProps): ReactEl
       <Button
         icon="line-scan"
         label={t('detail.materialCheck')}
-        onPress={() => onOpenCheck(getCurrentStage(counts))}
+        onPress={() => onOpenCheck(getOpeningStage(counts, status))}
       />
     </Card>
   );
