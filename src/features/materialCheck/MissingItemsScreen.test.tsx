@@ -24,6 +24,14 @@ describe('Missing items', () => {
     ]);
   });
 
+  it('leads to the Return tab of Material check', async () => {
+    await renderMissingItems();
+
+    await pressControl('Scan returns');
+
+    expect(await screen.findByRole('tab', { name: 'Return 1/3', selected: true })).toBeOnTheScreen();
+  });
+
   it('reports an item lost after a confirmation', async () => {
     const { getSession } = await renderMissingItems();
 

@@ -8,6 +8,7 @@ import { Button } from '../../shared/components/Button';
 import { CardList } from '../../shared/components/CardList';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { Header } from '../../shared/components/Header';
+import { IconButton } from '../../shared/components/IconButton';
 import { RemovedScreen } from '../../shared/components/RemovedScreen';
 import { Screen } from '../../shared/components/Screen';
 import { Text } from '../../shared/components/Text';
@@ -39,13 +40,23 @@ export function MissingItemsScreen({ route, navigation }: RootScreenProps<'Missi
         ...otherItems.map((item) => `- ${getItemLabel(item)} (${t(`common:itemStatus.${item.status}`)})`),
       ].join('\n'),
     );
+  const shareButton = items.length > 0 && (
+    <IconButton
+      icon="share-variant"
+      variant="onBrand"
+      accessibilityLabel={t('missing.share')}
+      onPress={shareList}
+    />
+  );
+  // Goes back if Material check opened this screen, and replaces this screen otherwise.
+  const openReturnCheck = (): void => navigation.popTo('MaterialCheck', { eventId, stage: 'return' });
 
   return (
     <Screen
       isScrollable={false}
       banner={<SyncBanner />}
       header={
-        <Header title={t('missing.title')} onBack={goBack}>
+        <Header title={t('missing.title')} onBack={goBack} right={shareButton}>
           <Text variant="rowTitle" color="onBrand" isCentered>
             {event.name}
           </Text>
@@ -53,7 +64,7 @@ export function MissingItemsScreen({ route, navigation }: RootScreenProps<'Missi
       }
       footer={
         items.length > 0 && (
-          <Button isFlexible icon="share-variant" label={t('missing.share')} onPress={shareList} />
+          <Button isFlexible icon="line-scan" label={t('missing.scanReturns')} onPress={openReturnCheck} />
         )
       }
     >

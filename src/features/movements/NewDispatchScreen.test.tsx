@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createItem } from '../../../dev/testing/factories';
 import { pressControl, typeText } from '../../../dev/testing/interactions';
@@ -16,6 +16,18 @@ it('asks for a destination or reason, and for items', async () => {
   await renderScreen('NewDispatch', undefined);
   await pressControl('Save dispatch');
   expect(await screen.findByText('Enter a destination or a reason.')).toBeOnTheScreen();
+  expect(screen.getByText('Scan at least one item.')).toBeOnTheScreen();
+});
+
+it('hides the refusal after an edit, and keeps the remaining field error', async () => {
+  await renderScreen('NewDispatch', undefined);
+  await pressControl('Save dispatch');
+  await screen.findByText('Not saved yet');
+
+  typeText('Destination', 'Studio B');
+
+  await waitFor(() => expect(screen.queryByText('Enter a destination or a reason.')).toBeNull());
+  expect(screen.queryByText('Not saved yet')).toBeNull();
   expect(screen.getByText('Scan at least one item.')).toBeOnTheScreen();
 });
 

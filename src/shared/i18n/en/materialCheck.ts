@@ -37,6 +37,7 @@ export const materialCheck = {
     title: 'Missing items',
     stillOut: 'Still out',
     notExpected: 'Lost or written off',
+    scanReturns: 'Scan returns',
     share: 'Share the list',
     shareTitle: 'Missing from {{event}}:',
     locateItem: 'Locate {{item}}',

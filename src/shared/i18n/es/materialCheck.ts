@@ -43,6 +43,7 @@ export const materialCheck: Translation['materialCheck'] = {
     title: 'Faltantes',
     stillOut: 'Sin devolver',
     notExpected: 'Perdidos o de baja',
+    scanReturns: 'Leer devoluciones',
     share: 'Compartir la lista',
     shareTitle: 'Falta de {{event}}:',
     locateItem: 'Localizar {{item}}',

@@ -43,6 +43,7 @@ export const materialCheck: Translation['materialCheck'] = {
     title: 'Itens faltando',
     stillOut: 'Ainda fora',
     notExpected: 'Perdidos ou baixados',
+    scanReturns: 'Ler devoluções',
     share: 'Compartilhar a lista',
     shareTitle: 'Faltando de {{event}}:',
     locateItem: 'Localizar {{item}}',
