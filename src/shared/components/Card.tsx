@@ -17,16 +17,18 @@ interface CardProps {
 
 export function Card({ onPress, style, ...viewProps }: CardProps): ReactElement {
   const styles = useStyles();
-  const cardStyle = [styles.card, { padding: useCompactLayout().cardPadding }, style];
+  const cardStyle = [styles.card, useCompactLayout().isNarrow && styles.narrowCard, style];
   if (!onPress) return <View {...viewProps} style={cardStyle} />;
   return <Touchable {...viewProps} onPress={onPress} style={cardStyle} />;
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
   card: {
+    padding: spacing.lg,
     gap: spacing.md,
     borderRadius: radius.card,
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
+  narrowCard: { padding: spacing.md },
 }));
