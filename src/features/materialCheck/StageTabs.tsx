@@ -7,6 +7,7 @@ import { getProgress } from '../../domain/progress';
 import { CHECK_STAGES } from '../../domain/stages';
 import { Text } from '../../shared/components/Text';
 import { Touchable } from '../../shared/components/Touchable';
+import { useCompactLayout } from '../../shared/hooks/useCompactLayout';
 import type { CheckStage } from '../../shared/scanTypes';
 import { createStyles } from '../../shared/theme/createStyles';
 import { COMPACT_MAX_FONT_SCALE, sizes, spacing } from '../../shared/theme/tokens';
@@ -20,6 +21,8 @@ interface StageTabsProps {
 export function StageTabs({ stage: selectedStage, counts, onSelect }: StageTabsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  // On a narrow phone every count takes a second line, so that the three tabs wrap alike.
+  const separator = useCompactLayout().isNarrow ? '\n' : ' ';
   return (
     <View role="tablist" style={styles.tabs}>
       {CHECK_STAGES.map((stage) => {
@@ -41,7 +44,9 @@ export function StageTabs({ stage: selectedStage, counts, onSelect }: StageTabsP
               maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               style={styles.label}
             >
-              {t(`checkStage.${stage}`)} {doneCount}/{totalCount}
+              {t(`checkStage.${stage}`)}
+              {separator}
+              {doneCount}/{totalCount}
             </Text>
           </Touchable>
         );
