@@ -1,6 +1,12 @@
 import { createEventTarget } from '../../../dev/testing/checkScenario';
 import type { TestPhone } from '../../../dev/testing/syncFixture';
-import { createEventRecords, createTestApi, installFakeTimers, settleWork, startPhone } from '../../../dev/testing/syncFixture';
+import {
+  createEventRecords,
+  createTestApi,
+  installFakeTimers,
+  settleWork,
+  startPhone,
+} from '../../../dev/testing/syncFixture';
 import { toCheckRequest } from '../../domain/planChecks';
 import { commitChecks, commitScan } from './commitChecks';
 import { DISPATCH_DRAFT, removeFromDraft } from './dispatchDraft';
@@ -12,7 +18,8 @@ const READ = { code: 'ITEM-1', method: 'qr' } as const;
 installFakeTimers();
 
 describe('the dispatch draft', () => {
-  const getDraftIds = ({ session }: TestPhone) => session.values.get(DISPATCH_DRAFT).map(({ itemId }) => itemId);
+  const getDraftIds = ({ session }: TestPhone) =>
+    session.values.get(DISPATCH_DRAFT).map(({ itemId }) => itemId);
 
   it('survives a restart', async () => {
     const phone = await startPhone(createTestApi());
@@ -69,8 +76,15 @@ describe('the undo history', () => {
     const records = createEventRecords(500);
     const { session } = await startPhone(createTestApi({ records }));
 
-    await commitChecks(session, createEventTarget('pick'), records.items.map(({ id }) => toCheckRequest(id)), 'rfid_sweep');
+    await commitChecks(
+      session,
+      createEventTarget('pick'),
+      records.items.map(({ id }) => toCheckRequest(id)),
+      'rfid_sweep',
+    );
 
-    expect(session.view.getEventLines('event-1').filter((line) => findUndoEntry(session, line))).toHaveLength(500);
+    expect(session.view.getEventLines('event-1').filter((line) => findUndoEntry(session, line))).toHaveLength(
+      500,
+    );
   });
 });
