@@ -1,13 +1,7 @@
 import { foldText } from '../shared/utils/foldText';
 import type { Item } from './records';
 import type { RecordView } from './recordView';
-import {
-  createSearchIndex,
-  getSearchIndex,
-  listRows,
-  type SearchField,
-  type SearchIndex,
-} from './searchIndex';
+import { createSearchIndex, getSearchIndex, type SearchField, type SearchIndex } from './searchIndex';
 
 /** A shorter term, such as the 12 of "array 12", would occur in most tag ids by chance. */
 const TAG_ID_TERM = /^[0-9a-f]{4,}$/;
@@ -22,50 +16,33 @@ function getSearchField(term: string): SearchField {
   return TAG_ID_TERM.test(term) ? 'textWithTagIds' : 'text';
 }
 
-/** Scans one joined string, which on Hermes is several times faster than a call per row. */
-function findRowIndexes(index: SearchIndex, term: string): number[] {
-  const { joinedText, endOffsets } = index.getField(getSearchField(term));
-  const rowIndexes: number[] = [];
-  let rowIndex = 0;
-  for (
-    let offset = joinedText.indexOf(term);
-    offset >= 0;
-    offset = joinedText.indexOf(term, endOffsets[rowIndex])
-  ) {
-    while ((endOffsets[rowIndex] ?? Infinity) <= offset) rowIndex += 1;
-    rowIndexes.push(rowIndex);
-  }
-  return rowIndexes;
-}
-
-function findItems(items: readonly Item[], index: SearchIndex, terms: string[]): Item[] {
+function findItems({ items, getTexts }: SearchIndex, terms: string[]): readonly Item[] {
   // The longest term usually leaves the fewest rows for the others.
-  const [firstTerm = '', ...otherTerms] = terms.sort((left, right) => right.length - left.length);
-  const { itemIndexes } = index;
-  let rowIndexes =
-    firstTerm === '' ? itemIndexes.map((_, rowIndex) => rowIndex) : findRowIndexes(index, firstTerm);
-  for (const term of otherTerms) {
-    const { values } = index.getField(getSearchField(term));
-    rowIndexes = rowIndexes.filter((rowIndex) => values[rowIndex]?.includes(term));
-  }
-  const matches: Item[] = [];
-  rowIndexes.forEach((rowIndex) => {
-    const item = items[itemIndexes[rowIndex] ?? -1];
-    if (item !== undefined) matches.push(item);
-  });
-  return matches;
+  const [firstMatcher, ...otherMatchers] = terms
+    .sort((left, right) => right.length - left.length)
+    .map((term) => ({ term, texts: getTexts(getSearchField(term)) }));
+  if (!firstMatcher) return items;
+
+  // One pass with few calls a row, because a call costs as much as a comparison on Hermes.
+  const { term, texts } = firstMatcher;
+  const matchesOthers = (rowIndex: number): boolean =>
+    otherMatchers.every((matcher) => matcher.texts[rowIndex]?.includes(matcher.term));
+  const hasOneTerm = otherMatchers.length === 0;
+  return items.filter(
+    (_, rowIndex) => texts[rowIndex]?.includes(term) && (hasOneTerm || matchesOthers(rowIndex)),
+  );
 }
 
 /**
  * Returns the items whose name, category or codes contain every word of `query`, sorted by name.
  * Ignores case, accents and word order. A blank `query` returns the whole catalogue.
  */
-export function searchItems(view: RecordView, query: string): Item[] {
-  return findItems(view.getItems(), getSearchIndex(view), parseTerms(query));
+export function searchItems(view: RecordView, query: string): readonly Item[] {
+  return findItems(getSearchIndex(view), parseTerms(query));
 }
 
 /** Matches as `searchItems` does and keeps the order of `items`. It keeps no index, so it suits a short list. */
-export function filterItems(items: readonly Item[], query: string): Item[] {
+export function filterItems(items: readonly Item[], query: string): readonly Item[] {
   const terms = parseTerms(query);
-  return terms.length === 0 ? [...items] : findItems(items, createSearchIndex(listRows(items)), terms);
+  return terms.length === 0 ? items : findItems(createSearchIndex(items), terms);
 }

@@ -9,57 +9,50 @@ const SEPARATOR = '\n';
 /** `text` holds the folded name, QR code and category. */
 export type SearchField = 'text' | 'textWithTagIds';
 
-/** One field of all rows, also as one string with the offset at which each row ends. */
-interface FieldTexts {
-  values: string[];
-  joinedText: string;
-  endOffsets: number[];
-}
-
-/** Its rows are positions in a list of items, so it stays valid while only their statuses change. */
 export interface SearchIndex {
-  /** For each row, the item's index in the list. */
-  itemIndexes: number[];
-  getField(field: SearchField): FieldTexts;
+  /** In result order. */
+  items: readonly Item[];
+  /** Returns one text for each of `items`. */
+  getTexts: (field: SearchField) => string[];
 }
 
-const indexesByView = new WeakMap<RecordView, { items: readonly Item[]; index: SearchIndex }>();
-
-function joinValues(values: string[]): FieldTexts {
-  let endOffset = 0;
-  return {
-    values,
-    joinedText: values.join(SEPARATOR),
-    endOffsets: values.map((value) => (endOffset += value.length + SEPARATOR.length)),
-  };
+interface CatalogueIndex {
+  /** The result of `view.getItems()` that `index` was made from. */
+  sourceItems: readonly Item[];
+  /** For each item of `index`, its index in `sourceItems`. */
+  sourceIndexes: number[];
+  index: SearchIndex;
 }
 
-/** `rows` are in result order. */
-export function createSearchIndex(rows: readonly { item: Item; itemIndex: number }[]): SearchIndex {
+const indexesByView = new WeakMap<RecordView, CatalogueIndex>();
+
+export function createSearchIndex(items: readonly Item[]): SearchIndex {
   const foldSharedText = createTextFolder();
-  const text = joinValues(
-    rows.map(
-      ({ item }) =>
-        foldSharedText(item.name) +
-        SEPARATOR +
-        foldText(item.qrCode ?? '') +
-        SEPARATOR +
-        foldSharedText(item.category),
-    ),
+  const texts = items.map(
+    ({ name, qrCode, category }) =>
+      foldSharedText(name) + SEPARATOR + foldText(qrCode ?? '') + SEPARATOR + foldSharedText(category),
   );
   // Few searches name a tag id, so this field is built on first use.
-  let textWithTagIds: FieldTexts | undefined;
-  const appendTagIds = ({ item }: { item: Item }, rowIndex: number): string =>
-    [text.values[rowIndex], item.nfcUid, item.rfidEpc].join(SEPARATOR).toLowerCase();
+  let textsWithTagIds: string[] | undefined;
+  const appendTagIds = ({ nfcUid, rfidEpc }: Item, rowIndex: number): string =>
+    [texts[rowIndex], nfcUid, rfidEpc].join(SEPARATOR).toLowerCase();
 
   return {
-    itemIndexes: rows.map(({ itemIndex }) => itemIndex),
-    getField: (field) => (field === 'text' ? text : (textWithTagIds ??= joinValues(rows.map(appendTagIds)))),
+    items,
+    getTexts: (field) => (field === 'text' ? texts : (textsWithTagIds ??= items.map(appendTagIds))),
   };
 }
 
-export function listRows(items: readonly Item[]): { item: Item; itemIndex: number }[] {
-  return items.map((item, itemIndex) => ({ item, itemIndex }));
+function createCatalogueIndex(sourceItems: readonly Item[]): CatalogueIndex {
+  const rows = sortByItemName(
+    sourceItems.map((item, sourceIndex) => ({ item, sourceIndex })),
+    ({ item }) => item,
+  );
+  return {
+    sourceItems,
+    sourceIndexes: rows.map(({ sourceIndex }) => sourceIndex),
+    index: createSearchIndex(rows.map(({ item }) => item)),
+  };
 }
 
 function hasSameTexts(left: Item, right: Item | undefined): boolean {
@@ -73,22 +66,25 @@ function hasSameTexts(left: Item, right: Item | undefined): boolean {
   );
 }
 
-function haveSameTexts(left: readonly Item[], right: readonly Item[]): boolean {
-  if (left === right) return true;
-  return (
-    left.length === right.length &&
-    left.every((item, index) => item === right[index] || hasSameTexts(item, right[index]))
-  );
+function updateCatalogueIndex(previous: CatalogueIndex, sourceItems: readonly Item[]): CatalogueIndex {
+  if (sourceItems === previous.sourceItems) return previous;
+  const haveSameTexts =
+    sourceItems.length === previous.sourceItems.length &&
+    previous.sourceItems.every(
+      (item, index) => item === sourceItems[index] || hasSameTexts(item, sourceItems[index]),
+    );
+  if (!haveSameTexts) return createCatalogueIndex(sourceItems);
+
+  const { sourceIndexes, index } = previous;
+  const items = index.items.map((item, rowIndex) => sourceItems[sourceIndexes[rowIndex] ?? -1] ?? item);
+  return { sourceItems, sourceIndexes, index: { ...index, items } };
 }
 
 /** The index of `view.getItems()`, sorted by name. It is built again only when a searchable text changes. */
 export function getSearchIndex(view: RecordView): SearchIndex {
-  const items = view.getItems();
   const previous = indexesByView.get(view);
-  const index =
-    previous && haveSameTexts(previous.items, items)
-      ? previous.index
-      : createSearchIndex(sortByItemName(listRows(items), ({ item }) => item));
-  indexesByView.set(view, { items, index });
-  return index;
+  const sourceItems = view.getItems();
+  const current = previous ? updateCatalogueIndex(previous, sourceItems) : createCatalogueIndex(sourceItems);
+  indexesByView.set(view, current);
+  return current.index;
 }
