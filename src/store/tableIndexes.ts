@@ -3,29 +3,43 @@ import type { Identified, TableIndex } from './recordTable';
 
 export const NO_ROWS: readonly never[] = [];
 
+type GroupKeys = string | readonly string[] | null;
+
 /** Rows by a foreign key. A change copies the row's groups, so it suits groups of up to a few hundred. */
 export class GroupIndex<Row extends Identified> implements TableIndex<Row> {
   private readonly groups = new Map<string, readonly Row[]>();
 
-  constructor(private readonly getKeys: (row: Row) => string | readonly string[] | null) {}
+  constructor(private readonly getKeys: (row: Row) => GroupKeys) {}
 
   get(key: string): readonly Row[] {
     return this.groups.get(key) ?? NO_ROWS;
   }
 
   update(previous: Row | undefined, next: Row | undefined): void {
-    if (previous) this.forEachKey(previous, this.removeFromGroup);
-    if (next) this.forEachKey(next, this.addToGroup);
+    const previousKeys = previous ? this.getKeys(previous) : null;
+    const nextKeys = next ? this.getKeys(next) : null;
+    if (next && previousKeys === nextKeys) {
+      this.forEachKey(nextKeys, next, this.replaceInGroup);
+      return;
+    }
+    if (previous) this.forEachKey(previousKeys, previous, this.removeFromGroup);
+    if (next) this.forEachKey(nextKeys, next, this.addToGroup);
   }
 
-  private forEachKey(row: Row, callback: (key: string, row: Row) => void): void {
-    const keys = this.getKeys(row);
+  private forEachKey(keys: GroupKeys, row: Row, callback: (key: string, row: Row) => void): void {
     if (typeof keys === 'string') callback(keys, row);
     else keys?.forEach((key) => callback(key, row));
   }
 
   private readonly addToGroup = (key: string, row: Row): void => {
     this.groups.set(key, this.groups.get(key)?.concat(row) ?? [row]);
+  };
+
+  private readonly replaceInGroup = (key: string, row: Row): void => {
+    this.groups.set(
+      key,
+      this.get(key).map((member) => (member.id === row.id ? row : member)),
+    );
   };
 
   private readonly removeFromGroup = (key: string, row: Row): void => {
