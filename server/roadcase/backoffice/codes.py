@@ -12,7 +12,7 @@ from roadcase.items.codes import normalize_code
 from roadcase.wire import MAX_CODE_LENGTH
 
 ROUNDED_NUMBER = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
-HEX_BYTES = re.compile(r"([0-9A-F]{2})+")
+HEX_BYTES = re.compile(r"(?:[0-9A-F]{2})+")
 MIN_HEX_DIGIT_COUNTS = {CodeType.NFC: 8, CodeType.RFID: 16}
 TAG_NAMES = {CodeType.NFC: "an NFC UID", CodeType.RFID: "an EPC"}
 TEXT_FORMAT_HINT = "Format the column as text and enter the value again."

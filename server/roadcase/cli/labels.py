@@ -4,7 +4,6 @@ from typing import Annotated
 import typer
 
 from roadcase.backoffice.errors import BackOfficeError, format_count, format_list
-from roadcase.backoffice.labels.pdf import Label, find_missing_characters, load_font, render_labels
 from roadcase.backoffice.labels.selection import (
     DEFAULT_CODE_PREFIX,
     ItemFilter,
@@ -40,7 +39,10 @@ def run_generate(
     company: CompanyOption = None,
 ) -> None:
     """Write a PDF of labels, each with a QR code, the item's name and the code as text."""
-    label_sheet, label_font = LABEL_SHEETS[sheet], load_font(font)
+    # A module-level import would load reportlab's renderer and Pillow for every other command.
+    from roadcase.backoffice.labels import pdf
+
+    label_sheet, label_font = LABEL_SHEETS[sheet], pdf.load_font(font)
     if skip >= label_sheet.label_count:
         raise BackOfficeError(f"--skip must be below the sheet's {label_sheet.label_count} labels.")
     if is_only_new and not should_assign_codes:
@@ -49,19 +51,19 @@ def run_generate(
     with begin_company_scope(company) as scope:
         new_items = assign_codes(scope, item_filter, prefix) if should_assign_codes else []
         items = new_items if is_only_new else select_items(scope, item_filter)
-        labels = [Label(item.name, item.qr_code) for item in items if item.qr_code]
+        labels = [pdf.Label(item.name, item.qr_code) for item in items if item.qr_code]
         if not labels:
             hint = " with a QR code. Add --assign-codes" if items else ""
             raise BackOfficeError(f"There is no item to label{hint}.")
         # An unwritable path fails here, before the new codes are committed.
         output.open("ab").close()
     tracked_labels = track_on_terminal(labels, "Drawing")
-    output.write_bytes(render_labels(tracked_labels, label_sheet, label_font, skip))
+    output.write_bytes(pdf.render_labels(tracked_labels, label_sheet, label_font, skip))
 
     if uncoded_count := len(items) - len(labels):
         skipped = format_count(uncoded_count, "item")
         print_warning(f"Skipped {skipped} without a QR code. --assign-codes gives each one.")
-    if characters := find_missing_characters(label_font, labels):
+    if characters := pdf.find_missing_characters(label_font, labels):
         print_warning(f"The font lacks {format_list(characters)}. Choose another with --font.")
     if new_items:
         typer.echo(f"Gave a code to {format_count(len(new_items), 'item')}.")

@@ -64,5 +64,7 @@ def record_item_codes(
     phone, or None for the back office.
     """
     write.session.flush()
+    # psycopg adapts a list element by element, for each statement. An array literal is one value.
+    id_array = "{" + ",".join(item_id.hex for item_id in item_ids) + "}"
     for statement in (RETIRE_REPLACED_CODES, INSERT_NEW_CODES):
-        write.execute_sql(statement, item_ids=list(item_ids), user_id=user_id)
+        write.execute_sql(statement, item_ids=id_array, user_id=user_id)

@@ -76,8 +76,11 @@ def plan_items(scope: CompanyScope, rows: list[Row], options: ImportOptions) -> 
 
 
 def assign_new_ids(entries: list[ItemEntry]) -> None:
-    for entry in entries:
-        entry.item_id = entry.item_id or uuid4()
+    """Assign ids in ascending order, so that each batch writes to adjacent index pages."""
+    new_entries = [entry for entry in entries if entry.item_id is None]
+    new_ids = sorted((uuid4() for _ in new_entries), key=lambda item_id: item_id.int)
+    for entry, item_id in zip(new_entries, new_ids, strict=True):
+        entry.item_id = item_id
 
 
 def read_case_ids(entries: list[ItemEntry], catalogue: Catalogue) -> dict[int, UUID | None]:
