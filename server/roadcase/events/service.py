@@ -20,10 +20,14 @@ PUSHED_LINES = """
     )
 """
 
+# LIMIT forces a lookup by key. Planned on an empty table, a plain join reads every line.
 COMPARE_STAGES = f"""
     SELECT pushed.id, line.stage > pushed.stage AS is_stale FROM {PUSHED_LINES}
-    JOIN pick_lines AS line USING (event_id, item_id)
-    WHERE company_id = :company_id
+    CROSS JOIN LATERAL (
+        SELECT stage FROM pick_lines
+        WHERE company_id = :company_id AND event_id = pushed.event_id AND item_id = pushed.item_id
+        LIMIT 1
+    ) AS line
 """
 
 COUNT_MISMATCHED_SWAPS = f"""
@@ -41,6 +45,7 @@ COUNT_MISMATCHED_SWAPS = f"""
 """
 
 # A replaced line that another phone has scanned meanwhile is no longer pending, so it stays.
+# The condition with ANY is redundant, and keeps the update from reading other events' lines.
 INSERT_LINES = f"""
     WITH added AS (
         INSERT INTO pick_lines (
@@ -61,6 +66,7 @@ INSERT_LINES = f"""
     UPDATE pick_lines AS line SET is_removed = true, version = :version
     FROM added
     WHERE line.event_id = added.event_id AND line.item_id = added.replaces_item_id
+      AND line.event_id = ANY(ARRAY(SELECT event_id FROM added WHERE replaces_item_id IS NOT NULL))
       AND line.company_id = :company_id AND line.stage = 'pending' AND NOT line.is_removed
 """
 
