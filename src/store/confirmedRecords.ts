@@ -1,8 +1,9 @@
 import { RECORD_TYPES, type RecordChanges, type RecordType } from '../domain/records';
 import { processInBatches } from './batches';
+import { parseBucket, serializeBucket } from './bucketFormat';
 import { filterKeys, parseStoredJson, type Database } from './database';
 import { createRecordBuckets, type RecordBuckets } from './recordBuckets';
-import type { Identified } from './recordTable';
+import { RecordIndex } from './recordIndex';
 
 const CHECKPOINT_KEY = 'checkpoint';
 const BUCKET_KEY_PREFIX = 'records:';
@@ -70,13 +71,16 @@ export function createConfirmedRecords(
 
   async function saveBuckets(): Promise<void> {
     const unsaved = RECORD_TYPES.flatMap((type) =>
-      buckets[type]
-        .getUnsavedBuckets()
-        .map((bucket) => ({ bucket, key: getBucketKey(generation, type, bucket.index) })),
+      buckets[type].getUnsavedBuckets().map((bucket) => ({ type, bucket })),
     );
     await processInBatches(unsaved, BUCKETS_PER_WRITE, async (batch) => {
       await database.write(
-        Object.fromEntries(batch.map(({ bucket, key }) => [key, JSON.stringify(bucket.records)])),
+        Object.fromEntries(
+          batch.map(({ type, bucket }) => [
+            getBucketKey(generation, type, bucket.index),
+            serializeBucket(type, bucket.records),
+          ]),
+        ),
       );
       for (const { bucket } of batch) bucket.isSaved = true;
     });
@@ -108,7 +112,8 @@ export function createConfirmedRecords(
 export interface LoadedRecords {
   confirmed: ConfirmedRecords;
   position: PullPosition;
-  records: RecordChanges['saved'];
+  /** Holds the records. `confirmed` holds them once the backlog of `index` is flushed. */
+  index: RecordIndex;
 }
 
 /** Resolves to null when nothing is stored or any of it is unreadable. */
@@ -119,18 +124,19 @@ export async function loadConfirmedRecords(database: Database): Promise<LoadedRe
   const { generation, bucketCounts, cursor, syncEpoch, clockOffsetMs, lastSyncAtMs } = checkpoint;
 
   const buckets = createEmptyBuckets();
-  const records = mapRecordTypes((): Identified[] => []);
+  const index = new RecordIndex();
 
   /** Resolves to whether every bucket of `type` is readable. */
   async function loadType(type: RecordType): Promise<boolean> {
-    const keys = Array.from({ length: bucketCounts[type] }, (_, index) =>
-      getBucketKey(generation, type, index),
+    const keys = Array.from({ length: bucketCounts[type] }, (_, bucketIndex) =>
+      getBucketKey(generation, type, bucketIndex),
     );
     const entries = await database.read(keys);
     for (const [, text] of entries) {
-      const bucketRecords = parseStoredJson<Identified[]>(text);
-      if (!Array.isArray(bucketRecords)) return false;
-      records[type].push(...buckets[type].loadBucket(bucketRecords));
+      const records = parseBucket(type, text);
+      if (!records) return false;
+      index.loadRecords(type, records);
+      index.backlog.defer(() => buckets[type].loadBucket(records));
     }
     return entries.length === keys.length;
   }
@@ -140,7 +146,6 @@ export async function loadConfirmedRecords(database: Database): Promise<LoadedRe
   return {
     confirmed: createConfirmedRecords(database, generation, buckets),
     position: { cursor, syncEpoch, clockOffsetMs, lastSyncAtMs },
-    // A bucket holds records of the type that its key names.
-    records: records as RecordChanges['saved'],
+    index,
   };
 }

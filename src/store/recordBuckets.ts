@@ -14,8 +14,8 @@ export interface RecordBuckets {
   getBucketCount(): number;
   put(record: Identified): void;
   delete(id: string): void;
-  /** Appends a bucket that was read from the database, and returns the records that it keeps. */
-  loadBucket(records: Identified[]): Identified[];
+  /** Appends a bucket that was read from the database. */
+  loadBucket(records: readonly Identified[]): void;
   getUnsavedBuckets(): Bucket[];
 }
 
@@ -62,7 +62,6 @@ export function createRecordBuckets(capacity: number): RecordBuckets {
       // An interrupted save can leave a record in two buckets. The repeated pull updates the first copy.
       for (const record of records) if (!bucketsById.has(record.id)) insertRecord(bucket, record);
       bucket.isSaved = bucket.records.length === records.length;
-      return bucket.records;
     },
     getUnsavedBuckets: () => buckets.filter((bucket) => !bucket.isSaved),
   };

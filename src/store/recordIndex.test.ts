@@ -1,5 +1,6 @@
 import { createItem, createLine, createMovement, createView } from '../../dev/testing/factories';
 import type { RecordChanges } from '../domain/records';
+import type { RecordView } from '../domain/recordView';
 
 describe('RecordIndex', () => {
   it('follows a merged item and omits it from the catalogue and the codes', () => {
@@ -62,4 +63,46 @@ describe('RecordIndex', () => {
 
     expect(getState()).toEqual(expectedState);
   });
+});
+
+describe('loaded records, while the indexes are deferred', () => {
+  function loadView() {
+    const view = createView({});
+    view.loadRecords('items', [createItem({ id: 'item-1', qrCode: 'Label-1', caseId: 'case-1' })]);
+    view.loadRecords('lines', [createLine()]);
+    return view;
+  }
+
+  it.each<[string, (view: RecordView) => unknown]>([
+    ['a code', (view) => view.getItemByCode('Label-1')],
+    ['a code in another case', (view) => view.getItemsByCodeIgnoringCase('label-1')[0]],
+    ['a case', (view) => view.getCaseItems('case-1')[0]],
+    ['a line', (view) => view.getItem(view.getItemLines('item-1')[0]!.itemId)],
+  ])('finds an item by %s', (_name, findItem) => {
+    expect(findItem(loadView())).toMatchObject({ id: 'item-1' });
+  });
+
+  it('applies a later change after the loaded records', () => {
+    const view = loadView();
+
+    view.applyChanges({ saved: { items: [createItem({ id: 'item-1', qrCode: 'NEW' })] }, removedIds: {} });
+
+    expect([view.getItemByCode('Label-1'), view.getItemByCode('NEW')?.id]).toEqual([undefined, 'item-1']);
+  });
+
+  it('keeps the first of two copies', () => {
+    const view = loadView();
+
+    view.loadRecords('lines', [createLine({ stage: 'picked' })]);
+
+    expect(view.getItemLines('item-1')).toMatchObject([{ stage: 'pending' }]);
+  });
+});
+
+it('finds the remaining records after a removal', () => {
+  const view = createView({ items: ['a', 'b', 'c'].map((id) => createItem({ id })) });
+
+  view.applyChanges({ saved: {}, removedIds: { items: ['a'] } });
+
+  expect(['a', 'b', 'c'].map((id) => view.getItem(id)?.id)).toEqual([undefined, 'b', 'c']);
 });

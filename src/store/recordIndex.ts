@@ -15,6 +15,7 @@ import type {
 } from '../domain/records';
 import { getAttendanceId, RECORD_TYPES } from '../domain/records';
 import type { RecordView } from '../domain/recordView';
+import { Backlog } from './backlog';
 import { ChangeLog } from './changeLog';
 import { RecordTable } from './recordTable';
 import { CodeIndex, EventLineIndex, GroupIndex } from './tableIndexes';
@@ -31,27 +32,32 @@ export class RecordIndex implements RecordView {
   private readonly incidentsByItem = new GroupIndex<Incident>((incident) => incident.itemId);
   private readonly attendanceByEvent = new GroupIndex<Attendance>((mark) => mark.eventId);
 
+  /** Holds the work on the large indexes that the Agenda does not read, so that a launch does not wait for it. */
+  readonly backlog = new Backlog();
+
   private readonly tables: { [Type in RecordType]: RecordTable<RecordsByType[Type]> } = {
-    events: new RecordTable(),
-    items: new RecordTable([
-      this.itemsByCode,
-      this.itemsByCase,
-      this.itemChanges.createIndex<Item>((item) => item.id),
-    ]),
-    lines: new RecordTable([
-      this.linesByEvent,
-      this.linesByItem,
-      this.itemChanges.createIndex<PickLine>((line) => line.itemId),
-    ]),
-    movements: new RecordTable([this.movementsByItem]),
-    orders: new RecordTable([this.ordersByItem]),
-    incidents: new RecordTable([this.incidentsByItem]),
-    attendance: new RecordTable([this.attendanceByEvent]),
-    crew: new RecordTable(),
-    punches: new RecordTable(),
+    events: new RecordTable(this.backlog),
+    items: new RecordTable(this.backlog, {
+      deferred: [this.itemsByCode, this.itemsByCase, this.itemChanges.createIndex<Item>((item) => item.id)],
+    }),
+    lines: new RecordTable(this.backlog, {
+      immediate: [this.linesByEvent],
+      deferred: [this.linesByItem, this.itemChanges.createIndex<PickLine>((line) => line.itemId)],
+    }),
+    movements: new RecordTable(this.backlog, { immediate: [this.movementsByItem] }),
+    orders: new RecordTable(this.backlog, { immediate: [this.ordersByItem] }),
+    incidents: new RecordTable(this.backlog, { immediate: [this.incidentsByItem] }),
+    attendance: new RecordTable(this.backlog, { immediate: [this.attendanceByEvent] }),
+    crew: new RecordTable(this.backlog),
+    punches: new RecordTable(this.backlog),
   };
 
   private catalogue: { source: readonly Item[]; unmergedItems: readonly Item[] } | null = null;
+
+  /** Adds stored records. Of two records with one id, it keeps the first. */
+  loadRecords<Type extends RecordType>(type: Type, records: readonly RecordsByType[Type][]): void {
+    this.tables[type].load(records);
+  }
 
   applyChanges(changes: RecordChanges): void {
     RECORD_TYPES.forEach((type) => this.applyChangesOfType(type, changes));
@@ -65,10 +71,12 @@ export class RecordIndex implements RecordView {
   }
 
   getItemRevision(): number {
+    this.backlog.flush();
     return this.itemChanges.getRevision();
   }
 
   getChangedItemIds(revision: number): readonly string[] | null {
+    this.backlog.flush();
     return this.itemChanges.getKeysSince(revision);
   }
 
@@ -94,14 +102,17 @@ export class RecordIndex implements RecordView {
   }
 
   getItemByCode(code: string): Item | undefined {
+    this.backlog.flush();
     return this.itemsByCode.get(code);
   }
 
   getItemsByCodeIgnoringCase(code: string): readonly Item[] {
+    this.backlog.flush();
     return this.itemsByCode.getIgnoringCase(code);
   }
 
   getCaseItems(caseId: string): readonly Item[] {
+    this.backlog.flush();
     return this.itemsByCase.get(caseId);
   }
 
@@ -114,6 +125,7 @@ export class RecordIndex implements RecordView {
   }
 
   getItemLines(itemId: string): readonly PickLine[] {
+    this.backlog.flush();
     return this.linesByItem.get(itemId);
   }
 
@@ -190,10 +202,15 @@ export class RecordIndex implements RecordView {
   ): void {
     const table = this.tables[type];
     const savedIds = getSavedRecords(changes.saved, type).map((record) => record.id);
-    inverse.saved[type] = [...savedIds, ...(changes.removedIds[type] ?? [])].flatMap(
-      (id) => table.get(id) ?? [],
-    );
-    inverse.removedIds[type] = savedIds.filter((id) => !table.get(id));
+    const previousRecords: RecordsByType[Type][] = [];
+    const newIds: string[] = [];
+    for (const id of savedIds.concat(changes.removedIds[type] ?? [])) {
+      const record = table.get(id);
+      if (record) previousRecords.push(record);
+      else newIds.push(id);
+    }
+    inverse.saved[type] = previousRecords;
+    inverse.removedIds[type] = newIds;
   }
 }
 

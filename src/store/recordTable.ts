@@ -1,3 +1,5 @@
+import type { Backlog } from './backlog';
+
 export interface Identified {
   id: string;
 }
@@ -7,37 +9,76 @@ export interface TableIndex<Row> {
   update(previous: Row | undefined, next: Row | undefined): void;
 }
 
+interface TableIndexes<Row> {
+  /** Complete as soon as the table is loaded. */
+  immediate?: TableIndex<Row>[];
+  /** Complete only after `Backlog.flush`. */
+  deferred?: TableIndex<Row>[];
+}
+
 /** Records of one type by id. */
 export class RecordTable<Row extends Identified> {
-  private readonly rowsById = new Map<string, Row>();
+  private readonly rows: Row[] = [];
+  private readonly rowIndexesById = new Map<string, number>();
   private cachedRows: readonly Row[] | null = null;
 
-  constructor(private readonly indexes: TableIndex<Row>[] = []) {}
+  constructor(
+    private readonly backlog: Backlog,
+    private readonly indexes: TableIndexes<Row> = {},
+  ) {}
 
   get(id: string): Row | undefined {
-    return this.rowsById.get(id);
+    const rowIndex = this.rowIndexesById.get(id);
+    return rowIndex === undefined ? undefined : this.rows[rowIndex];
   }
 
   getAll(): readonly Row[] {
-    this.cachedRows ??= Array.from(this.rowsById.values());
+    this.cachedRows ??= this.rows.slice();
     return this.cachedRows;
   }
 
+  /** Inserts the rows whose ids are new, and leaves the deferred indexes to the backlog. */
+  load(rows: readonly Row[]): void {
+    const previousCount = this.rows.length;
+    for (const row of rows) if (!this.rowIndexesById.has(row.id)) this.append(row);
+    const newRows = this.rows.slice(previousCount);
+    this.cachedRows = null;
+    const addRows = (index: TableIndex<Row>): void => newRows.forEach((row) => index.update(undefined, row));
+    this.indexes.immediate?.forEach(addRows);
+    this.backlog.defer(() => this.indexes.deferred?.forEach(addRows));
+  }
+
   save(row: Row): void {
-    const previous = this.rowsById.get(row.id);
-    this.rowsById.set(row.id, row);
+    const rowIndex = this.rowIndexesById.get(row.id);
+    const previous = rowIndex === undefined ? undefined : this.rows[rowIndex];
+    if (rowIndex === undefined) this.append(row);
+    else this.rows[rowIndex] = row;
     this.updateIndexes(previous, row);
   }
 
   remove(id: string): void {
-    const previous = this.rowsById.get(id);
-    if (!previous) return;
-    this.rowsById.delete(id);
+    const rowIndex = this.rowIndexesById.get(id);
+    if (rowIndex === undefined) return;
+    const previous = this.rows[rowIndex];
+    this.rowIndexesById.delete(id);
+    // The last row fills the gap.
+    const lastRow = this.rows.pop();
+    if (lastRow && lastRow !== previous) {
+      this.rows[rowIndex] = lastRow;
+      this.rowIndexesById.set(lastRow.id, rowIndex);
+    }
     this.updateIndexes(previous, undefined);
+  }
+
+  private append(row: Row): void {
+    this.rowIndexesById.set(row.id, this.rows.length);
+    this.rows.push(row);
   }
 
   private updateIndexes(previous: Row | undefined, next: Row | undefined): void {
     this.cachedRows = null;
-    for (const index of this.indexes) index.update(previous, next);
+    const updateIndex = (index: TableIndex<Row>): void => index.update(previous, next);
+    this.indexes.immediate?.forEach(updateIndex);
+    this.backlog.runInOrder(() => this.indexes.deferred?.forEach(updateIndex));
   }
 }

@@ -15,11 +15,10 @@ export interface Replica {
   save(position: PullPosition): Promise<void>;
 }
 
-/** `records` are those that `confirmed` already holds. */
-export function createReplica(confirmed: ConfirmedRecords, records: RecordChanges['saved'] = {}): Replica {
-  const index = new RecordIndex();
-  index.applyChanges({ saved: records, removedIds: {} });
+/** `index` holds the same records as `confirmed`. */
+export function createReplica(confirmed: ConfirmedRecords, index = new RecordIndex()): Replica {
   const rollbacks: RecordChanges[] = [];
+  void index.backlog.flushInBackground();
 
   return {
     view: index,
@@ -35,8 +34,11 @@ export function createReplica(confirmed: ConfirmedRecords, records: RecordChange
     },
     applyConfirmedChanges(changes) {
       index.applyChanges(changes);
-      confirmed.applyChanges(changes);
+      index.backlog.runInOrder(() => confirmed.applyChanges(changes));
     },
-    save: (position) => confirmed.save(position),
+    async save(position) {
+      await index.backlog.flushInBackground();
+      await confirmed.save(position);
+    },
   };
 }

@@ -42,7 +42,7 @@ export async function openUserStore(services: SyncServices, userId: string): Pro
     loadConfirmedRecords(database),
   ]);
   const replica = loaded
-    ? createReplica(loaded.confirmed, loaded.records)
+    ? createReplica(loaded.confirmed, loaded.index)
     : createEmptyReplica(database, services.createId());
   replica.applyOperations(getUnconfirmedOperations(uploads));
   const viewState = createStore<ViewState>(() => ({ view: replica.view, revision: 0 }));

@@ -118,6 +118,24 @@ describe('confirmed records', () => {
     expect(phone.session.view.getEventLines('event-1')).toBe(lines);
   });
 
+  it('stores a pull that arrives before the indexes of a launch are complete', async () => {
+    const api = createTestApi({ records: createEventRecords(500) });
+    const phone = await startPhone(api);
+    await phone.session.stop();
+    api.putRecords({ items: [createItem({ id: 'item-500', name: 'Renamed' })] });
+    // Each deferred task then takes a slice of its own.
+    let nowMs = Date.now();
+    const slowClock = jest.spyOn(Date, 'now').mockImplementation(() => (nowMs += 10));
+    await phone.restart();
+    await settleWork();
+    slowClock.mockRestore();
+
+    phone.services.network.set(false);
+    await phone.restart();
+
+    expect(phone.session.view.getItemByCode('ITEM-500')?.name).toBe('Renamed');
+  });
+
   it('keeps the revision when a pull brings nothing', async () => {
     const phone = await startPhone(createTestApi());
     const { revision } = phone.session.viewState.getState();
