@@ -1,7 +1,7 @@
 import { foldText } from '../shared/utils/foldText';
 import type { Item } from './records';
 import type { RecordView } from './recordView';
-import { createSearchIndex, getSearchIndex, type SearchField, type SearchIndex } from './searchIndex';
+import { createSearchIndex, getSearchIndex, type SearchIndex } from './searchIndex';
 
 /** A shorter term, such as the 12 of "array 12", would occur in most tag ids by chance. */
 const TAG_ID_TERM = /^[0-9a-f]{4,}$/;
@@ -12,24 +12,25 @@ function parseTerms(query: string): string[] {
   return words.map((word) => (COLON_SEPARATED_BYTES.test(word) ? word.replace(/:/g, '') : word));
 }
 
-function getSearchField(term: string): SearchField {
-  return TAG_ID_TERM.test(term) ? 'textWithTagIds' : 'text';
+type Matcher = (item: Item, rowIndex: number) => boolean | undefined;
+
+/** Tag ids are stored in upper case. */
+function createMatcher({ texts }: SearchIndex, term: string): Matcher {
+  if (!TAG_ID_TERM.test(term)) return (_, rowIndex) => texts[rowIndex]?.includes(term);
+  const tagId = term.toUpperCase();
+  return ({ rfidEpc, nfcUid }, rowIndex) =>
+    rfidEpc?.includes(tagId) || nfcUid?.includes(tagId) || texts[rowIndex]?.includes(term);
 }
 
-function findItems({ items, getTexts }: SearchIndex, terms: string[]): readonly Item[] {
+function findItems(index: SearchIndex, terms: string[]): readonly Item[] {
   // The longest term usually leaves the fewest rows for the others.
-  const [firstMatcher, ...otherMatchers] = terms
+  const matchers = terms
     .sort((left, right) => right.length - left.length)
-    .map((term) => ({ term, texts: getTexts(getSearchField(term)) }));
-  if (!firstMatcher) return items;
-
-  // One pass with few calls a row, because a call costs as much as a comparison on Hermes.
-  const { term, texts } = firstMatcher;
-  const matchesOthers = (rowIndex: number): boolean =>
-    otherMatchers.every((matcher) => matcher.texts[rowIndex]?.includes(matcher.term));
-  const hasOneTerm = otherMatchers.length === 0;
-  return items.filter(
-    (_, rowIndex) => texts[rowIndex]?.includes(term) && (hasOneTerm || matchesOthers(rowIndex)),
+    .map((term) => createMatcher(index, term));
+  if (matchers.length === 0) return index.items;
+  // With one term this makes one call a row. A call costs as much as a comparison on Hermes.
+  return index.items.filter(
+    matchers.reduce((left, right) => (item, rowIndex) => left(item, rowIndex) && right(item, rowIndex)),
   );
 }
 

@@ -6,22 +6,18 @@ import type { RecordView } from './recordView';
 /** No search term contains it, so no match spans two values. */
 const SEPARATOR = '\n';
 
-/** `text` holds the folded name, QR code and category. */
-export type SearchField = 'text' | 'textWithTagIds';
-
 export interface SearchIndex {
   /** In result order. */
   items: readonly Item[];
-  /** Returns one text for each of `items`. */
-  getTexts: (field: SearchField) => string[];
+  /** The folded name, QR code and category of each of `items`. */
+  texts: readonly string[];
 }
 
-interface CatalogueIndex {
-  /** The result of `view.getItems()` that `index` was made from. */
+interface CatalogueIndex extends SearchIndex {
+  /** The result of `view.getItems()` that the index was made from. */
   sourceItems: readonly Item[];
-  /** For each item of `index`, its index in `sourceItems`. */
-  sourceIndexes: number[];
-  index: SearchIndex;
+  /** For each of `sourceItems`, its index in `items`. */
+  rowIndexes: readonly number[];
 }
 
 const indexesByView = new WeakMap<RecordView, CatalogueIndex>();
@@ -32,15 +28,7 @@ export function createSearchIndex(items: readonly Item[]): SearchIndex {
     ({ name, qrCode, category }) =>
       foldSharedText(name) + SEPARATOR + foldText(qrCode ?? '') + SEPARATOR + foldSharedText(category),
   );
-  // Few searches name a tag id, so this field is built on first use.
-  let textsWithTagIds: string[] | undefined;
-  const appendTagIds = ({ nfcUid, rfidEpc }: Item, rowIndex: number): string =>
-    [texts[rowIndex], nfcUid, rfidEpc].join(SEPARATOR).toLowerCase();
-
-  return {
-    items,
-    getTexts: (field) => (field === 'text' ? texts : (textsWithTagIds ??= items.map(appendTagIds))),
-  };
+  return { items, texts };
 }
 
 function createCatalogueIndex(sourceItems: readonly Item[]): CatalogueIndex {
@@ -48,11 +36,9 @@ function createCatalogueIndex(sourceItems: readonly Item[]): CatalogueIndex {
     sourceItems.map((item, sourceIndex) => ({ item, sourceIndex })),
     ({ item }) => item,
   );
-  return {
-    sourceItems,
-    sourceIndexes: rows.map(({ sourceIndex }) => sourceIndex),
-    index: createSearchIndex(rows.map(({ item }) => item)),
-  };
+  const rowIndexes = sourceItems.map(() => 0);
+  rows.forEach(({ sourceIndex }, rowIndex) => (rowIndexes[sourceIndex] = rowIndex));
+  return { ...createSearchIndex(rows.map(({ item }) => item)), sourceItems, rowIndexes };
 }
 
 function hasSameTexts(left: Item, right: Item | undefined): boolean {
@@ -67,24 +53,28 @@ function hasSameTexts(left: Item, right: Item | undefined): boolean {
 }
 
 function updateCatalogueIndex(previous: CatalogueIndex, sourceItems: readonly Item[]): CatalogueIndex {
-  if (sourceItems === previous.sourceItems) return previous;
-  const haveSameTexts =
-    sourceItems.length === previous.sourceItems.length &&
-    previous.sourceItems.every(
-      (item, index) => item === sourceItems[index] || hasSameTexts(item, sourceItems[index]),
-    );
-  if (!haveSameTexts) return createCatalogueIndex(sourceItems);
+  const { sourceItems: previousItems, rowIndexes } = previous;
+  if (sourceItems === previousItems) return previous;
+  if (sourceItems.length !== previousItems.length) return createCatalogueIndex(sourceItems);
 
-  const { sourceIndexes, index } = previous;
-  const items = index.items.map((item, rowIndex) => sourceItems[sourceIndexes[rowIndex] ?? -1] ?? item);
-  return { sourceItems, sourceIndexes, index: { ...index, items } };
+  const items = previous.items.slice();
+  for (let sourceIndex = 0; sourceIndex < sourceItems.length; sourceIndex++) {
+    const item = sourceItems[sourceIndex];
+    if (item === previousItems[sourceIndex]) continue;
+    const rowIndex = rowIndexes[sourceIndex];
+    if (!item || rowIndex === undefined || !hasSameTexts(item, items[rowIndex])) {
+      return createCatalogueIndex(sourceItems);
+    }
+    items[rowIndex] = item;
+  }
+  return { ...previous, sourceItems, items };
 }
 
 /** The index of `view.getItems()`, sorted by name. It is built again only when a searchable text changes. */
 export function getSearchIndex(view: RecordView): SearchIndex {
   const previous = indexesByView.get(view);
   const sourceItems = view.getItems();
-  const current = previous ? updateCatalogueIndex(previous, sourceItems) : createCatalogueIndex(sourceItems);
-  indexesByView.set(view, current);
-  return current.index;
+  const index = previous ? updateCatalogueIndex(previous, sourceItems) : createCatalogueIndex(sourceItems);
+  indexesByView.set(view, index);
+  return index;
 }

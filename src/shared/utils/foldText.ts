@@ -1,8 +1,11 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const NON_ASCII = /[\u0080-\uffff]/;
 
 /** Returns `text` in lower case and without accents, for comparison. */
 export function foldText(text: string): string {
-  return text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase();
+  // Normalising is slow, and codes rarely need it.
+  const unaccentedText = NON_ASCII.test(text) ? text.normalize('NFD').replace(COMBINING_MARKS, '') : text;
+  return unaccentedText.toLowerCase();
 }
 
 /** Returns a `foldText` that remembers its results. Many units share a name, and folding is slow on Hermes. */
