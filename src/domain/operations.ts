@@ -25,27 +25,21 @@ function getRecordWeight(records: OperationRecords): number {
   return countRecords(records) + (records.scanReversals?.length ?? 0) * (RECORDS_PER_REVERSAL - 1);
 }
 
+/** The weight of each item's lines, scans and reversals, in the order of the items' first records. */
+function getItemWeights({ pickLines, scanEvents, scanReversals }: OperationRecords): Map<string, number> {
+  const weights = new Map<string, number>();
+  const addWeight = (itemId: string, weight: number): unknown =>
+    weights.set(itemId, (weights.get(itemId) ?? 0) + weight);
+  pickLines?.forEach((line) => addWeight(line.itemId, 1));
+  scanEvents?.forEach((scan) => addWeight(scan.itemId, 1));
+  scanReversals?.forEach((reversal) => addWeight(reversal.undo.itemId, RECORDS_PER_REVERSAL));
+  return weights;
+}
+
 type ItemRecords = Required<Pick<OperationRecords, 'pickLines' | 'scanEvents' | 'scanReversals'>>;
 
 function createItemRecords(): ItemRecords {
   return { pickLines: [], scanEvents: [], scanReversals: [] };
-}
-
-function groupByItem({
-  pickLines = [],
-  scanEvents = [],
-  scanReversals = [],
-}: OperationRecords): ItemRecords[] {
-  const groups = new Map<string, ItemRecords>();
-  const getGroup = (itemId: string): ItemRecords => {
-    const group = groups.get(itemId) ?? createItemRecords();
-    groups.set(itemId, group);
-    return group;
-  };
-  pickLines.forEach((line) => getGroup(line.itemId).pickLines.push(line));
-  scanEvents.forEach((scan) => getGroup(scan.itemId).scanEvents.push(scan));
-  scanReversals.forEach((reversal) => getGroup(reversal.undo.itemId).scanReversals.push(reversal));
-  return Array.from(groups.values());
 }
 
 /**
@@ -56,16 +50,24 @@ function splitRecords(records: OperationRecords): OperationRecords[] {
   if (getRecordWeight(records) <= MAX_RECORDS_PER_OPERATION) return [records];
 
   let part: OperationRecords & ItemRecords = { ...records, ...createItemRecords() };
+  let partWeight = getRecordWeight(part);
   const parts = [part];
-  for (const group of groupByItem(records)) {
-    if (getRecordWeight(part) + getRecordWeight(group) > MAX_RECORDS_PER_OPERATION) {
+  const partsByItemId = new Map<string, ItemRecords>();
+  getItemWeights(records).forEach((weight, itemId) => {
+    if (partWeight + weight > MAX_RECORDS_PER_OPERATION) {
       part = createItemRecords();
+      partWeight = 0;
       parts.push(part);
     }
-    part.pickLines.push(...group.pickLines);
-    part.scanEvents.push(...group.scanEvents);
-    part.scanReversals.push(...group.scanReversals);
-  }
+    partWeight += weight;
+    partsByItemId.set(itemId, part);
+  });
+
+  records.pickLines?.forEach((line) => partsByItemId.get(line.itemId)?.pickLines.push(line));
+  records.scanEvents?.forEach((scan) => partsByItemId.get(scan.itemId)?.scanEvents.push(scan));
+  records.scanReversals?.forEach((reversal) =>
+    partsByItemId.get(reversal.undo.itemId)?.scanReversals.push(reversal),
+  );
   return parts;
 }
 

@@ -72,7 +72,7 @@ export interface ReversibleScan extends Pick<
   'id' | 'stage' | 'at' | 'eventId' | 'movementId'
 > {
   /** Null when the scan has no line, or when its action added the line. */
-  previousLine: PickLine | null;
+  previousLine: Pick<PickLine, 'stage' | 'updatedAt' | 'updatedBy'> | null;
 }
 
 /** One action's scans of one item and the state before them. The phone has no scan history to derive it from. */

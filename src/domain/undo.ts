@@ -5,6 +5,15 @@ import { isReturnedOnMovement } from './jobs';
 import type { Item, PickLine, ReversibleScan, ScanEventInput, UndoEntry } from './records';
 import type { RecordView } from './recordView';
 
+function toReversibleScan(view: RecordView, scan: ScanEventInput): ReversibleScan {
+  const { id, itemId, stage, at, eventId, movementId } = scan;
+  const line = eventId ? view.getLine(eventId, itemId) : undefined;
+  const previousLine = line
+    ? { stage: line.stage, updatedAt: line.updatedAt, updatedBy: line.updatedBy }
+    : null;
+  return { id, stage, at, eventId, movementId, previousLine };
+}
+
 /** A `found` scan is left out: the item was there, even if it was checked by mistake. */
 export function createUndoEntry(
   view: RecordView,
@@ -15,16 +24,7 @@ export function createUndoEntry(
   const foundScan = scans.find((scan) => scan.stage === 'found');
   return {
     itemId: item.id,
-    scans: scans
-      .filter((scan) => scan !== foundScan)
-      .map(({ id, stage, at, eventId, movementId }) => ({
-        id,
-        stage,
-        at,
-        eventId,
-        movementId,
-        previousLine: eventId ? (view.getLine(eventId, item.id) ?? null) : null,
-      })),
+    scans: scans.filter((scan) => scan !== foundScan).map((scan) => toReversibleScan(view, scan)),
     previousItem: foundScan
       ? { status: 'in_stock', statusChangedAt: foundScan.at }
       : { status: item.status, statusChangedAt: item.statusChangedAt },

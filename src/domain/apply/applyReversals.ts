@@ -20,7 +20,7 @@ function restoreLines(buffer: ChangeBuffer, entry: UndoEntry, itemId: string, us
     const line = scan.eventId ? buffer.getLine(scan.eventId, itemId) : undefined;
     if (!line || !isLineSetByScan(line, scan, userId)) continue;
 
-    buffer.lines.set(line.id, scan.previousLine && { ...scan.previousLine, id: line.id, itemId });
+    buffer.lines.set(line.id, scan.previousLine && { ...line, ...scan.previousLine });
     const { replacedLine } = entry;
     if (replacedLine?.eventId === line.eventId && !buffer.getLine(line.eventId, replacedLine.itemId)) {
       buffer.lines.set(replacedLine.id, replacedLine);

@@ -4,47 +4,53 @@ import type { StoredValue, StoredValues, ValueWrite } from '../../store/storedVa
 import { createValueWrite } from '../../store/storedValues';
 import type { Session } from '../../sync/session';
 
-// Entries are hashed by item into buckets of bounded size. A scan rewrites one bucket of at most about 12 KB,
-// and the history keeps roughly the last 3,000 entries.
-const BUCKET_COUNT = 128;
-const MAX_ENTRIES_PER_BUCKET = 24;
+// The history is a ring buffer of about 3,000 entries in pages. An action writes only the pages that it adds to.
+const PAGE_COUNT = 120;
+const ENTRIES_PER_PAGE = 25;
 const NO_ENTRIES: readonly UndoEntry[] = [];
 
-function getBucketIndex(itemId: string): number {
-  let hash = 0;
-  for (let index = 0; index < itemId.length; index++)
-    hash = (hash * 31 + itemId.charCodeAt(index)) % BUCKET_COUNT;
-  return hash;
-}
+/** Counts every entry that was ever appended. */
+const ENTRY_COUNT: StoredValue<number> = { key: 'undo:count', defaultValue: 0 };
 
-/** A bucket lists its newest entry first. */
-function defineBucket(bucketIndex: number): StoredValue<readonly UndoEntry[]> {
-  return { key: `undo:${bucketIndex}`, defaultValue: NO_ENTRIES };
+const getPageNumber = (entryNumber: number): number => Math.floor(entryNumber / ENTRIES_PER_PAGE);
+
+/** A page lists its oldest entry first. Page numbers that are `PAGE_COUNT` apart share a key. */
+function definePage(pageNumber: number): StoredValue<readonly UndoEntry[]> {
+  return { key: `undo:${pageNumber % PAGE_COUNT}`, defaultValue: NO_ENTRIES };
 }
 
 export function createUndoWrites(values: StoredValues, entries: readonly UndoEntry[]): ValueWrite[] {
-  const buckets = new Map<number, readonly UndoEntry[]>();
-  for (const entry of entries) {
-    const bucketIndex = getBucketIndex(entry.itemId);
-    const bucket = buckets.get(bucketIndex) ?? values.get(defineBucket(bucketIndex));
-    buckets.set(bucketIndex, [entry, ...bucket].slice(0, MAX_ENTRIES_PER_BUCKET));
+  if (entries.length === 0) return [];
+  const entryCount = values.get(ENTRY_COUNT);
+  const firstPageNumber = getPageNumber(entryCount);
+  const keptEntries = values.get(definePage(firstPageNumber)).slice(0, entryCount % ENTRIES_PER_PAGE);
+  const writtenEntries = [...keptEntries, ...entries];
+
+  const writes = [createValueWrite(ENTRY_COUNT, entryCount + entries.length)];
+  for (let start = 0; start < writtenEntries.length; start += ENTRIES_PER_PAGE) {
+    const page = definePage(firstPageNumber + getPageNumber(start));
+    writes.push(createValueWrite(page, writtenEntries.slice(start, start + ENTRIES_PER_PAGE)));
   }
-  return Array.from(buckets, ([bucketIndex, bucket]) => createValueWrite(defineBucket(bucketIndex), bucket));
+  return writes;
+}
+
+/** Every stored entry, newest first. Some can no longer be undone. */
+export function listUndoEntries(values: StoredValues): UndoEntry[] {
+  const usedPageCount = Math.ceil(values.get(ENTRY_COUNT) / ENTRIES_PER_PAGE);
+  const firstPageNumber = Math.max(0, usedPageCount - PAGE_COUNT);
+  return Array.from({ length: usedPageCount - firstPageNumber }, (_, index) =>
+    values.get(definePage(firstPageNumber + index)),
+  )
+    .flat()
+    .reverse();
 }
 
 /** The user's own action on this phone that gave `line` its stage, if it can still be undone. */
 export function findUndoEntry({ values, view, user }: Session, line: PickLine): UndoEntry | undefined {
-  return values
-    .get(defineBucket(getBucketIndex(line.itemId)))
-    .find(
-      (entry) =>
-        entry.itemId === line.itemId &&
-        entry.scans.some((scan) => scan.eventId === line.eventId) &&
-        canUndo(view, user.id, entry),
-    );
-}
-
-/** Every stored entry, in no defined order. Some can no longer be undone. */
-export function listUndoEntries(values: StoredValues): UndoEntry[] {
-  return Array.from({ length: BUCKET_COUNT }, (_, index) => values.get(defineBucket(index))).flat();
+  return listUndoEntries(values).find(
+    (entry) =>
+      entry.itemId === line.itemId &&
+      entry.scans.some((scan) => scan.eventId === line.eventId) &&
+      canUndo(view, user.id, entry),
+  );
 }
