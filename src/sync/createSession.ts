@@ -68,7 +68,7 @@ export async function createSession(services: SyncServices, options: SessionOpti
         await commitOperations(store, operations, toTimestamp(nowMs), getValueWrites?.(result) ?? []);
         if (operations.length > 0) {
           publishStatus();
-          void engine.syncRecords();
+          engine.syncAfterRender();
         }
         return result;
       }),

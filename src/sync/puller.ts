@@ -1,11 +1,14 @@
 import type { Incident } from '../domain/records';
 import type { PullResponse } from '../shared/api/types';
+import { yieldToUi } from '../store/batches';
 import type { PullPosition } from '../store/confirmedRecords';
 import { countChanges, findExpiredRecords, getPulledChanges } from '../store/pulledChanges';
 import type { Replica } from '../store/replica';
 import { createEmptyReplica, getUnconfirmedOperations, publishView, reapplyOutbox } from '../store/userStore';
 import { correctClockOffsetMs } from './clockOffset';
 import type { SyncContext } from './syncContext';
+
+const LARGE_PAGE_RECORD_COUNT = 2_000;
 
 export interface PullOutcome {
   /** The server's database was restored, so the accepted operations are queued again. */
@@ -80,6 +83,8 @@ export function createPuller({
   }
 
   async function extendReplacement(target: Replacement, { response, position }: Page): Promise<Incident[]> {
+    // Parsing a large page and applying it each take several frames.
+    if (response.items.length + response.lines.length > LARGE_PAGE_RECORD_COUNT) await yieldToUi();
     const { changeCount, expired } = applyPage(target.replica, response);
     target.position = position;
     target.recordCount += changeCount;

@@ -12,6 +12,8 @@ const IDLE_PULL_INTERVAL_MS = 60_000;
 
 export interface SyncEngine {
   syncRecords(): Promise<void>;
+  /** Starts a cycle in a later task, so that an action's result shows before its push is serialised. */
+  syncAfterRender(): void;
   syncPhotos(): Promise<void>;
   stop(): void;
 }
@@ -82,6 +84,11 @@ export function startSyncEngine(context: SyncContext, status: StoreApi<SyncStatu
 
   return {
     syncRecords: () => recordLoop.trigger(),
+    syncAfterRender() {
+      // Android runs no timer in the background, where nothing renders either.
+      if (isForeground) setTimeout(() => void recordLoop.trigger(), 0);
+      else void recordLoop.trigger();
+    },
     syncPhotos: () => photoLoop.trigger(),
     stop() {
       unsubscribers.forEach((unsubscribe) => unsubscribe());
