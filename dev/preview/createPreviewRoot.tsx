@@ -13,6 +13,11 @@ import { createPreviewControls, type PreviewControls } from './previewControls';
 
 const DEV_SERVER_URL = 'http://127.0.0.1:8000';
 
+// The navigator hides a covered screen with `display: none` in a browser. A phone keeps the screen's size, and a
+// list without a size renders all its rows.
+const COVERED_SCREEN_CSS =
+  '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }';
+
 function createControls(): PreviewControls {
   const services = createFakeServices({
     server: createServerConnection(globalThis.previewSettings?.apiUrl ?? DEV_SERVER_URL),
@@ -41,6 +46,12 @@ export function createPreviewRoot(): ComponentType {
         <AppProbe controls={controls} />
       </App>
     );
-    return query ? app : <PanelLayout controls={controls}>{app}</PanelLayout>;
+    if (!query) return <PanelLayout controls={controls}>{app}</PanelLayout>;
+    return (
+      <>
+        <style>{COVERED_SCREEN_CSS}</style>
+        {app}
+      </>
+    );
   };
 }
