@@ -2,7 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 
 import { createTestApi, installFakeTimers, startPhone } from '../../dev/testing/syncFixture';
-import { useRecords, useStoredValue, useSyncStatus } from './hooks';
+import { useRecord, useRecords, useStoredValue, useSyncStatus } from './hooks';
 import { SessionContext } from './SessionContext';
 
 installFakeTimers();
@@ -29,6 +29,18 @@ it('selects again after a scan and after a dependency changes', async () => {
   rerender('item-2');
 
   expect(result.current).toBe('pending');
+});
+
+it('renders a record only after it changes', async () => {
+  const { phone, wrapper } = await startApp();
+  phone.services.network.set(false);
+  const stages: unknown[] = [];
+  renderHook(() => stages.push(useRecord((view) => view.getLine('event-1', 'item-2'))?.stage), { wrapper });
+
+  await act(() => phone.scanItem(1));
+  await act(() => phone.scanItem(2));
+
+  expect(stages).toEqual(['pending', 'picked']);
 });
 
 it('follows the pending count of an incident and its photo down to zero', async () => {

@@ -30,6 +30,11 @@ export function useRecords<Result>(
   return useMemo(() => select(snapshot.view), [snapshot, ...dependencies]);
 }
 
+/** Renders only when the result changes, so `select` must return a primitive or a record, not a new object. */
+export function useRecord<Result>(select: (view: RecordView) => Result): Result {
+  return useFocusedStore(useSession().viewState, ({ view }) => select(view));
+}
+
 /** `select` must return a primitive or a field of the status, not a new object. */
 export function useSyncStatus<Result>(select: (status: SyncStatus) => Result): Result {
   return useFocusedStore(useSession().status, select);

@@ -54,11 +54,15 @@ export function CheckLayout({
   const summary = t(`progress.${stage}`, { ...progress });
   const ratio = progress.totalCount === 0 ? 0 : progress.doneCount / progress.totalCount;
 
-  function selectStage(nextStage: CheckStage): void {
-    // A prompt that is still open would act on the previous stage.
-    scanCheck.scannerProps.scanFeedback.clearFeedback();
-    onSelectStage(nextStage);
-  }
+  const { clearFeedback } = scanCheck.scannerProps.scanFeedback;
+  const selectStage = useCallback(
+    (nextStage: CheckStage) => {
+      // A prompt that is still open would act on the previous stage.
+      clearFeedback();
+      onSelectStage(nextStage);
+    },
+    [clearFeedback, onSelectStage],
+  );
 
   return (
     <ScannerLayout

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 
 import { getDisplayCode } from '../../domain/codes';
 import type { LineEntry } from '../../domain/lineGroups';
@@ -11,7 +11,7 @@ import { ItemIconTile } from '../../shared/components/ItemIconTile';
 import { ListRow } from '../../shared/components/ListRow';
 import type { CheckStage } from '../../shared/scanTypes';
 import { joinParts } from '../../shared/utils/joinText';
-import { useRecords } from '../../sync/hooks';
+import { useRecord } from '../../sync/hooks';
 import { useDescribeAuthor } from '../../sync/useDescribeAuthor';
 import { LineStatus } from './LineStatus';
 
@@ -25,7 +25,7 @@ interface LineRowProps {
 }
 
 /** The counts are those of a case's contents. */
-const ItemLineRow = memo(function ItemLineRow({
+function ItemLineRow({
   entry,
   stage,
   nowMs,
@@ -60,14 +60,13 @@ const ItemLineRow = memo(function ItemLineRow({
       onPress={() => onPress(entry)}
     />
   );
-});
+}
 
 /** Unlike other rows, a case's row changes when a different line does. */
 function CaseLineRow(props: LineRowProps): ReactElement {
   const { entry, stage } = props;
-  const contents = useRecords(
-    (view) => getCaseProgress(view, entry.line.eventId, entry.item.id, stage),
-    [entry, stage],
+  const contents = useRecord(
+    useShallow((view) => getCaseProgress(view, entry.line.eventId, entry.item.id, stage)),
   );
   return <ItemLineRow {...props} {...contents} />;
 }

@@ -8,7 +8,7 @@ import { CHECK_STAGES } from '../../domain/stages';
 import { RemovedScreen } from '../../shared/components/RemovedScreen';
 import type { RootScreenProps } from '../../shared/routes';
 import type { CheckStage } from '../../shared/scanTypes';
-import { useRecords } from '../../sync/hooks';
+import { useRecord } from '../../sync/hooks';
 import { useSession } from '../../sync/SessionContext';
 import { CheckLayout } from './CheckLayout';
 import { StageList } from './StageList';
@@ -19,7 +19,7 @@ export function MaterialCheckScreen({ route, navigation }: RootScreenProps<'Mate
   const { eventId } = route.params;
   const { t } = useTranslation('materialCheck');
   const session = useSession();
-  const event = useRecords((view) => view.getEvent(eventId), [eventId]);
+  const event = useRecord((view) => view.getEvent(eventId));
   const [initialStage] = useState(
     () => route.params.stage ?? getCurrentStage(countStages(session.view.getEventLines(eventId))),
   );

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { StageCounts } from '../../domain/progress';
+import type { Progress, StageCounts } from '../../domain/progress';
 import { getProgress } from '../../domain/progress';
 import { CHECK_STAGES } from '../../domain/stages';
 import { Text } from '../../shared/components/Text';
@@ -18,39 +18,57 @@ interface StageTabsProps {
   onSelect: (stage: CheckStage) => void;
 }
 
-export function StageTabs({ stage: selectedStage, counts, onSelect }: StageTabsProps): ReactElement {
+interface StageTabProps extends Progress, Pick<StageTabsProps, 'stage' | 'onSelect'> {
+  isSelected: boolean;
+}
+
+const StageTab = memo(function StageTab({
+  stage,
+  isSelected,
+  doneCount,
+  totalCount,
+  onSelect,
+}: StageTabProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   // On a narrow phone every count takes a second line, so that the three tabs wrap alike.
   const separator = useCompactLayout().isNarrow ? '\n' : ' ';
   return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => onSelect(stage)}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+    >
+      <Text
+        isCentered
+        isTabular
+        variant={isSelected ? 'rowTitle' : 'body'}
+        color={isSelected ? 'primary' : 'textSecondary'}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.label}
+      >
+        {t(`checkStage.${stage}`)}
+        {separator}
+        {doneCount}/{totalCount}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function StageTabs({ stage: selectedStage, counts, onSelect }: StageTabsProps): ReactElement {
+  const styles = useStyles();
+  return (
     <View role="tablist" style={styles.tabs}>
-      {CHECK_STAGES.map((stage) => {
-        const isSelected = stage === selectedStage;
-        const { doneCount, totalCount } = getProgress(counts, stage);
-        return (
-          <Touchable
-            key={stage}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onSelect(stage)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
-          >
-            <Text
-              isCentered
-              isTabular
-              variant={isSelected ? 'rowTitle' : 'body'}
-              color={isSelected ? 'primary' : 'textSecondary'}
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-              style={styles.label}
-            >
-              {t(`checkStage.${stage}`)}
-              {separator}
-              {doneCount}/{totalCount}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {CHECK_STAGES.map((stage) => (
+        <StageTab
+          key={stage}
+          stage={stage}
+          isSelected={stage === selectedStage}
+          onSelect={onSelect}
+          {...getProgress(counts, stage)}
+        />
+      ))}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findItemByRead } from '../../domain/codes';
@@ -60,11 +60,13 @@ export function useScanCheck(target: ScanTarget): ScanCheck {
     });
   }, [interruptedRead, navigation, session, flow, target]);
 
+  const openSweep = useCallback(() => navigation.navigate('Sweep', { target }), [navigation, target]);
+
   return {
     scannerProps: {
       scanFeedback,
       onRead: (read) => void flow.checkRead(target, read),
-      onSweep: () => navigation.navigate('Sweep', { target }),
+      onSweep: openSweep,
     },
     checkByHand: (itemId) => flow.checkItem(target, toCheckRequest(itemId), 'manual'),
     undoEntry: (entry) => flow.undoEntries([entry]),

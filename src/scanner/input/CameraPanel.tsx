@@ -1,13 +1,10 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '../../shared/components/IconButton';
-import { TitlePill } from '../../shared/components/TitlePill';
 import { useServices } from '../../shared/services/ServicesContext';
 import { createStyles } from '../../shared/theme/createStyles';
 import { radius, sizes, spacing } from '../../shared/theme/tokens';
+import { CameraTitleRow } from './CameraTitleRow';
 import type { ScanInputs } from './useScanInputs';
 import { ViewfinderFrame } from './ViewfinderFrame';
 
@@ -33,11 +30,9 @@ export function CameraPanel({
   onClose,
   children,
 }: CameraPanelProps): ReactElement {
-  const { t } = useTranslation('scanner');
   const styles = useStyles();
   const { Preview } = useServices().camera;
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const paddingTop = Math.max(useSafeAreaInsets().top + spacing.sm, spacing.lg);
   const windowHeight = useWindowDimensions().height;
   const preferredHeight = windowHeight * WINDOW_HEIGHT_SHARE;
   const maxHeight = Math.max(windowHeight - MIN_HEIGHT_BELOW, MIN_HEIGHT);
@@ -50,17 +45,7 @@ export function CameraPanel({
       {isActive && cameraAccess.status === 'granted' && (
         <Preview isTorchOn={isTorchOn} onCode={reportCameraCode} onError={cameraAccess.reportFailure} />
       )}
-      <View style={[styles.titleRow, { paddingTop }]}>
-        <IconButton icon="close" variant="onBrand" accessibilityLabel={t('camera.close')} onPress={onClose} />
-        <TitlePill title={title} />
-        <IconButton
-          icon="flashlight"
-          variant="onBrand"
-          accessibilityLabel={t('camera.torch')}
-          isSelected={isTorchOn}
-          onPress={() => setIsTorchOn(!isTorchOn)}
-        />
-      </View>
+      <CameraTitleRow title={title} isTorchOn={isTorchOn} onTorchChange={setIsTorchOn} onClose={onClose} />
       <View style={[styles.viewfinder, isCompact && styles.compactViewfinder]}>
         <View style={styles.frame}>
           <ViewfinderFrame />
@@ -75,13 +60,6 @@ const useStyles = createStyles(({ colors }) => ({
   // The sheet beneath overlaps the panel, so that the picture shows behind its round corners.
   panel: { marginBottom: -radius.sheet, overflow: 'hidden', backgroundColor: colors.cameraBackground },
   expanded: { flex: 1 },
-  titleRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-  },
   viewfinder: {
     flex: 1,
     justifyContent: 'center',

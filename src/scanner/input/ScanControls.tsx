@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,27 +8,33 @@ import type { IconName } from '../../shared/components/Icon';
 import { spacing } from '../../shared/theme/tokens';
 import { ScanControl } from './ScanControl';
 import type { ScanMode } from './scanMode';
-import type { ScanInputs } from './useScanInputs';
 
 interface ScanControlsProps {
-  inputs: ScanInputs;
+  selectedMode: ScanMode | null;
+  hasNfc: boolean;
+  onSelectMode: (mode: ScanMode | null) => void;
   onSweep?: () => void;
 }
 
-export function ScanControls({ inputs, onSweep }: ScanControlsProps): ReactElement {
+export const ScanControls = memo(function ScanControls({
+  selectedMode,
+  hasNfc,
+  onSelectMode,
+  onSweep,
+}: ScanControlsProps): ReactElement {
   const { t } = useTranslation('scanner');
   const navigation = useNavigation();
   const connection = useReaderState((state) => state.connection);
   const isConnecting = connection === 'connecting' || connection === 'lost';
 
   function renderModeControl(mode: Exclude<ScanMode, 'keyboard'>, icon: IconName): ReactElement {
-    const isSelected = inputs.mode === mode;
+    const isSelected = selectedMode === mode;
     return (
       <ScanControl
         icon={icon}
         label={t(`controls.${mode}`)}
         isSelected={isSelected}
-        onPress={() => inputs.setMode(isSelected ? null : mode)}
+        onPress={() => onSelectMode(isSelected ? null : mode)}
       />
     );
   }
@@ -36,7 +42,7 @@ export function ScanControls({ inputs, onSweep }: ScanControlsProps): ReactEleme
   return (
     <View style={styles.row}>
       {renderModeControl('camera', 'qrcode-scan')}
-      {inputs.nfcAvailability !== 'unsupported' && renderModeControl('nfc', 'nfc')}
+      {hasNfc && renderModeControl('nfc', 'nfc')}
       {connection === 'connected' ? (
         <>
           {renderModeControl('rfid', 'access-point')}
@@ -52,6 +58,6 @@ export function ScanControls({ inputs, onSweep }: ScanControlsProps): ReactEleme
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: spacing.sm } });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { KeyboardAvoider } from '../../shared/components/KeyboardAvoider';
@@ -65,7 +65,10 @@ export function ScannerLayout(props: ScannerLayoutProps): ReactElement {
   const isContentVisible = !(isCameraOpen && isCameraExpanded);
   const isOverTabBar = props.hasTabBar && !isKeyboardVisible;
   const toast = <FeedbackToast scanFeedback={scanFeedback} />;
-  const closeCamera = (): void => inputs.setMode(null);
+  // A read renders this component. The controls are memoised, so their callbacks are stable.
+  const { setMode } = inputs;
+  const closeCamera = useCallback(() => setMode(null), [setMode]);
+  const openKeyboard = useCallback(() => setMode('keyboard'), [setMode]);
   // A screen that opens on the camera has no earlier state to go back to.
   useAndroidBack(isCameraOpen && props.initialMode !== 'camera', closeCamera);
 
@@ -90,7 +93,7 @@ export function ScannerLayout(props: ScannerLayoutProps): ReactElement {
             <Text variant="section" isTabular style={styles.summaryText}>
               {summary}
             </Text>
-            <TypeCodeButton onPress={() => inputs.setMode('keyboard')} />
+            <TypeCodeButton onPress={openKeyboard} />
           </View>
           {progress !== undefined && (
             <ProgressBar progress={progress} variant="page" accessibilityLabel={summary ?? props.title} />
@@ -100,7 +103,7 @@ export function ScannerLayout(props: ScannerLayoutProps): ReactElement {
 
       {isContentVisible && (
         <View style={styles.content}>
-          <ScannerCameraContext value={{ isOpen: isCameraOpen, openCamera: () => inputs.setMode('camera') }}>
+          <ScannerCameraContext value={{ isOpen: isCameraOpen, openCamera: () => setMode('camera') }}>
             {props.children}
           </ScannerCameraContext>
           {!isCameraOpen && toast}
@@ -109,7 +112,14 @@ export function ScannerLayout(props: ScannerLayoutProps): ReactElement {
 
       <View style={[styles.dock, { paddingBottom }, isOverTabBar && styles.dockOverTabBar]}>
         <ModePanel inputs={inputs} />
-        {!isKeyboardVisible && <ScanControls inputs={inputs} onSweep={props.onSweep} />}
+        {!isKeyboardVisible && (
+          <ScanControls
+            selectedMode={inputs.mode}
+            hasNfc={inputs.nfcAvailability !== 'unsupported'}
+            onSelectMode={setMode}
+            onSweep={props.onSweep}
+          />
+        )}
         {props.footer}
       </View>
     </KeyboardAvoider>

@@ -6,7 +6,7 @@ import { RemovedScreen } from '../../shared/components/RemovedScreen';
 import { Screen } from '../../shared/components/Screen';
 import { useDiscardGuard } from '../../shared/hooks/useDiscardGuard';
 import type { RootScreenProps } from '../../shared/routes';
-import { useRecords } from '../../sync/hooks';
+import { useRecord } from '../../sync/hooks';
 import { SweepHeader } from './SweepHeader';
 import { SweepPreviewList } from './SweepPreviewList';
 import { SweepPrompt } from './SweepPrompt';
@@ -17,7 +17,7 @@ export function SweepScreen({ navigation, route }: RootScreenProps<'Sweep'>): Re
   const { target } = route.params;
   const sweep = useSweep(target);
   const allowLeave = useDiscardGuard(sweep.tagCount > 0);
-  const isRemoved = useRecords((view) => target.kind === 'event' && !view.getEvent(target.eventId), [target]);
+  const isRemoved = useRecord((view) => target.kind === 'event' && !view.getEvent(target.eventId));
   const isPreview = sweep.phase === 'preview';
 
   function leaveScreen(): void {

@@ -1,22 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useRefreshControl } from '../hooks/useRefreshControl';
-import type { Tone } from '../theme/colors';
 import { sizes, spacing } from '../theme/tokens';
+import { createSectionFlattener, type CardListEntry, type CardListSection } from './cardListEntries';
 import { GroupedRow } from './GroupedRow';
 import { SectionHeader } from './SectionHeader';
 
-export interface CardListSection<Row> {
-  key: string;
-  title?: string;
-  count?: number;
-  tone?: Tone;
-  right?: ReactNode;
-  rows: readonly Row[];
-}
+export type { CardListSection };
 
 interface CardListProps<Row> {
   /** Never from `useDeferredValue` or a transition: FlashList keeps the layouts of a discarded render, and then throws. */
@@ -39,53 +32,25 @@ interface CardListProps<Row> {
   scrollResetKey?: string;
 }
 
-type Entry<Row> =
-  | { kind: 'header'; section: CardListSection<Row> }
-  | { kind: 'row'; row: Row; isFirst: boolean; isLast: boolean };
-
 // Anchoring would scroll the list after a row that moves to another section.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 // FlashList lays out every entry that it is given, so a long list starts with this many and doubles on scrolling.
 const INITIAL_ENTRY_COUNT = 50;
 const END_THRESHOLD_SCREEN_COUNT = 3;
+/** The points rendered beyond each edge of the list. */
+const DRAW_DISTANCE = 250;
 
-/** Stops after at least `maxCount` entries. */
-function flattenSections<Row>(sections: readonly CardListSection<Row>[], maxCount: number): Entry<Row>[] {
-  const entries: Entry<Row>[] = [];
-  for (const section of sections) {
-    if (entries.length >= maxCount) break;
-    const lastIndex = section.rows.length - 1;
-    const rows = section.rows.slice(0, maxCount - entries.length);
-    if (section.title && lastIndex >= 0) entries.push({ kind: 'header', section });
-    rows.forEach((row, index) =>
-      entries.push({ kind: 'row', row, isFirst: index === 0, isLast: index === lastIndex }),
-    );
-  }
-  return entries;
-}
-
-interface RowSliceProps<Row> extends Pick<CardListProps<Row>, 'renderRow' | 'extraData'> {
-  row: Row;
-  isFirst: boolean;
-  isLast: boolean;
-}
-
-function RowSlice<Row>({ row, isFirst, isLast, renderRow }: RowSliceProps<Row>): ReactElement {
+function renderSectionHeader({ title = '', count, tone, right }: CardListSection<unknown>): ReactElement {
   return (
-    <View style={isLast && styles.block}>
-      <GroupedRow isFirst={isFirst} isLast={isLast}>
-        {renderRow(row)}
-      </GroupedRow>
+    <View style={styles.block}>
+      <SectionHeader title={title} count={count} tone={tone} right={right} />
     </View>
   );
 }
 
-// `memo` drops the type parameter.
-const MemoizedRowSlice = memo(RowSlice) as typeof RowSlice;
-
 /** A virtualised list in which each non-empty section looks like a card. */
-export function CardList<Row>({
+export function CardList<Row extends object>({
   sections,
   getRowKey,
   renderRow,
@@ -100,9 +65,10 @@ export function CardList<Row>({
   extraData,
   scrollResetKey,
 }: CardListProps<Row>): ReactElement {
-  const listRef = useRef<FlashListRef<Entry<Row>>>(null);
+  const listRef = useRef<FlashListRef<CardListEntry<Row>>>(null);
   const [maxCount, setMaxCount] = useState(INITIAL_ENTRY_COUNT);
-  const entries = useMemo(() => flattenSections(sections, maxCount), [sections, maxCount]);
+  const [flattenSections] = useState(createSectionFlattener<Row>);
+  const entries = useMemo(() => flattenSections(sections, maxCount), [flattenSections, sections, maxCount]);
   const isComplete = entries.length < maxCount;
   const refreshControl = useRefreshControl(onRefresh);
   const bottomInset = useBottomInset(hasTabBar);
@@ -120,17 +86,17 @@ export function CardList<Row>({
       setMaxCount(2 * maxCount);
   }
 
-  function renderEntry({ item: entry }: { item: Entry<Row> }): ReactElement {
-    if (entry.kind === 'header') {
-      const { title = '', count, tone, right } = entry.section;
-      return (
-        <View style={styles.block}>
-          <SectionHeader title={title} count={count} tone={tone} right={right} />
-        </View>
-      );
-    }
-    return <MemoizedRowSlice {...entry} renderRow={renderRow} extraData={extraData} />;
-  }
+  const renderEntry = useCallback(
+    ({ item: entry }: { item: CardListEntry<Row> }) =>
+      entry.kind === 'header' ? (
+        renderSectionHeader(entry.section)
+      ) : (
+        <GroupedRow isFirst={entry.isFirst} isLast={entry.isLast} style={entry.isLast && styles.lastRow}>
+          {renderRow(entry.row)}
+        </GroupedRow>
+      ),
+    [renderRow],
+  );
 
   return (
     <FlashList
@@ -144,6 +110,7 @@ export function CardList<Row>({
       ListFooterComponent={footer && isComplete ? <View style={styles.block}>{footer}</View> : null}
       ListEmptyComponent={<>{empty}</>}
       contentContainerStyle={{ padding: spacing.lg, paddingBottom }}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
@@ -153,4 +120,7 @@ export function CardList<Row>({
   );
 }
 
-const styles = StyleSheet.create({ block: { paddingBottom: spacing.md, gap: spacing.md } });
+const styles = StyleSheet.create({
+  block: { paddingBottom: spacing.md, gap: spacing.md },
+  lastRow: { marginBottom: spacing.md },
+});

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { useCompactLayout } from '../hooks/useCompactLayout';
@@ -9,15 +9,16 @@ import { radius } from '../theme/tokens';
 interface GroupedRowProps {
   isFirst: boolean;
   isLast: boolean;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** One row's slice of a card. Consecutive slices look like one card, and a list can virtualise them. */
-export function GroupedRow({ isFirst, isLast, children }: GroupedRowProps): ReactElement {
+export function GroupedRow({ isFirst, isLast, style, children }: GroupedRowProps): ReactElement {
   const styles = useStyles();
   const { cardPadding } = useCompactLayout();
   return (
-    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+    <View style={[styles.row, isFirst && styles.first, isLast && styles.last, style]}>
       {!isFirst && <Divider bold style={{ marginHorizontal: cardPadding }} />}
       {children}
     </View>

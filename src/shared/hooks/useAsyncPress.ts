@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useContext, useRef, useState } from 'react';
+import { I18nContext } from 'react-i18next';
 
 import { useToast } from './useToast';
 
@@ -8,7 +8,8 @@ export type PressHandler = () => unknown;
 
 /** Ignores presses while the promise from `handler` is pending, and shows its rejection as a toast. */
 export function useAsyncPress(handler: PressHandler | undefined): { press: () => void; isPending: boolean } {
-  const { t } = useTranslation();
+  // Every row and button calls this hook, and `useTranslation` costs as much as the rest of a button.
+  const { i18n } = useContext(I18nContext);
   const showToast = useToast();
   const [isPending, setIsPending] = useState(false);
   // The second tap of a double tap can arrive before the state change is rendered.
@@ -25,7 +26,7 @@ export function useAsyncPress(handler: PressHandler | undefined): { press: () =>
     if (!(result instanceof Promise)) return;
     updatePending(true);
     result
-      .catch(() => showToast({ tone: 'danger', title: t('errors.unexpected') }))
+      .catch(() => showToast({ tone: 'danger', title: i18n.t('errors.unexpected') }))
       .finally(() => updatePending(false));
   }
 

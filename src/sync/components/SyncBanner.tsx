@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { useSyncStatus } from '../hooks';
 import { useSession } from '../SessionContext';
 
 /** Says why the phone is not syncing. Renders nothing while it is. */
-export function SyncBanner(): ReactElement | null {
+export const SyncBanner = memo(function SyncBanner(): ReactElement | null {
   const { t } = useTranslation(['sync', 'common']);
   const navigation = useNavigation();
   const session = useSession();
@@ -62,7 +62,7 @@ export function SyncBanner(): ReactElement | null {
       </View>
     )
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
