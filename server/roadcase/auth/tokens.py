@@ -1,5 +1,7 @@
+import time
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -12,6 +14,7 @@ from roadcase.settings import Settings
 
 ALGORITHM = "HS256"
 TOKEN_LIFETIME = timedelta(days=30)
+VERIFIED_TOKEN_COUNT = 4096
 INVALID_TOKEN_MESSAGE = "The token is invalid, expired or revoked."
 
 # Every request runs this, and loading a `UserRow` takes twice as long.
@@ -29,6 +32,7 @@ class TokenClaims:
     user_id: UUID
     company_id: UUID
     token_version: int
+    expiry_epoch_seconds: int
 
 
 @dataclass(frozen=True)
@@ -52,14 +56,25 @@ def create_token(settings: Settings, user: UserRow) -> str:
     return jwt.encode(claims, key, algorithm=ALGORITHM)
 
 
-def decode_token(settings: Settings, token: str) -> TokenClaims:
-    """Verify the signature and expiry of `token`, or raise a 401 `ApiError`."""
-    key = jwt.Key.load(settings.jwt_secret.get_secret_value(), ALGORITHM)
+# A phone repeats its token with every scan, and verifying it is a tenth of an empty pull.
+@lru_cache(maxsize=VERIFIED_TOKEN_COUNT)
+def _verify_token(secret: str, token: str) -> TokenClaims:
+    key = jwt.Key.load(secret, ALGORITHM)
     try:
-        claims = jwt.decode(token, key, algorithms=[ALGORITHM], options={"require": ["company"]})
+        claims = jwt.decode(
+            token, key, algorithms=[ALGORITHM], options={"require": ["company", "exp"]}
+        )
     except jwt.InvalidTokenError as error:
         raise ApiError(401, "invalid_token", INVALID_TOKEN_MESSAGE) from error
-    return TokenClaims(UUID(claims["sub"]), UUID(claims["company"]), claims["ver"])
+    return TokenClaims(UUID(claims["sub"]), UUID(claims["company"]), claims["ver"], claims["exp"])
+
+
+def decode_token(settings: Settings, token: str) -> TokenClaims:
+    """Verify the signature and expiry of `token`, or raise a 401 `ApiError`."""
+    claims = _verify_token(settings.jwt_secret.get_secret_value(), token)
+    if claims.expiry_epoch_seconds <= time.time():
+        raise ApiError(401, "invalid_token", INVALID_TOKEN_MESSAGE)
+    return claims
 
 
 def authenticate_claims(connection: Connection, claims: TokenClaims) -> Caller:

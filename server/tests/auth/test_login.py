@@ -1,3 +1,4 @@
+import time
 from datetime import timedelta
 
 import jwt
@@ -75,6 +76,16 @@ def test_expired_token_is_refused(auth, settings, user, monkeypatch):
     monkeypatch.setattr(tokens, "TOKEN_LIFETIME", timedelta(seconds=-1))
 
     assert not auth.is_token_accepted(create_token(settings, user))
+
+
+def test_token_that_expires_after_a_request_is_refused(auth, settings, user, monkeypatch):
+    token = create_token(settings, user)
+    assert auth.is_token_accepted(token)
+    expiry_seconds = time.time() + tokens.TOKEN_LIFETIME.total_seconds()
+
+    monkeypatch.setattr(time, "time", lambda: expiry_seconds)
+
+    assert not auth.is_token_accepted(token)
 
 
 def test_token_signed_with_other_secret_is_refused(auth, settings, user):
