@@ -4,6 +4,7 @@ import type { PushRequest, PushResponse } from '../src/shared/api/types';
 import type { ServerConnection, SocketHandlers } from '../src/shared/services/types';
 import type { Ledger } from './ledger';
 import type { Random } from './random';
+import type { ReplayCheck } from './replayCheck';
 
 /** Differs from every cursor, so a phone that receives it pulls. */
 const CHANGE_MESSAGE = JSON.stringify({ version: -1 });
@@ -39,20 +40,28 @@ function parsePush(config: InternalAxiosRequestConfig): PushRequest | null {
   return config.url === '/sync/push' ? (JSON.parse(config.data as string) as PushRequest) : null;
 }
 
+/** The server must answer every request with success, since all of them are valid. */
+function forwardRequest(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+  return getAdapter('http')({ ...config, signal: undefined, proxy: false }).catch((error: AxiosError) => {
+    throw new Error(`${config.url} failed: ${error.message} ${String(error.response?.data)}`);
+  });
+}
+
 /** Carries the phones' requests to the real server one at a time, in a seeded order and with seeded faults. */
-export function createNetwork(baseUrl: string, random: Random, ledger: Ledger): Network {
+export function createNetwork(
+  baseUrl: string,
+  random: Random,
+  ledger: Ledger,
+  checkReplay: ReplayCheck,
+): Network {
   const packets: Packet[] = [];
   const sockets = new Set<SocketHandlers>();
 
-  /** The server must answer every request with success, since all of them are valid. */
   async function callServer(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
-    const response = await getAdapter('http')({ ...config, signal: undefined, proxy: false }).catch(
-      (error: AxiosError) => {
-        throw new Error(`${config.url} failed: ${error.message} ${String(error.response?.data)}`);
-      },
-    );
     const push = parsePush(config);
-    if (push) ledger.recordPush(push, JSON.parse(response.data as string) as PushResponse);
+    if (!push) return forwardRequest(config);
+    const response = await checkReplay(push, () => forwardRequest(config));
+    ledger.recordPush(push, JSON.parse(response.data as string) as PushResponse);
     return response;
   }
 

@@ -26,6 +26,8 @@ export interface RealServer {
   getRows<Row>(company: Company, kind: string): Promise<Row[]>;
   /** Every page of a pull from zero, fetched without the app's code. */
   pullAllPages(token: string): Promise<PullResponse[]>;
+  /** The version of the token's company, which every write increases. */
+  getVersion(token: string): Promise<number>;
   /** Runs the back office's `roadcase` command. */
   runCommand(company: Company, ...commandArguments: string[]): Promise<{ exitCode: number; output: string }>;
   stop(): Promise<void>;
@@ -96,6 +98,11 @@ export async function startRealServer(): Promise<RealServer> {
         pages.push((await http.get<PullResponse>('/sync/pull', { headers, params })).data);
       }
       return pages;
+    },
+    async getVersion(token) {
+      const headers = { Authorization: `Bearer ${token}` };
+      const params = { since: Number.MAX_SAFE_INTEGER };
+      return (await http.get<PullResponse>('/sync/pull', { headers, params })).data.cursor;
     },
     async runCommand(company, ...commandArguments) {
       cliProcess.stdin.write(`${JSON.stringify([...commandArguments, '--company', company.id])}\n`);

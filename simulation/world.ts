@@ -4,6 +4,7 @@ import { createNetwork, type Network } from './network';
 import { Phone } from './phone';
 import type { Random } from './random';
 import type { Company, RealServer } from './realServer';
+import { createReplayCheck } from './replayCheck';
 import { planUserAction, USER_ACTIONS } from './userActions';
 
 /** Long enough for a chain of storage calls, and shorter than the first retry. */
@@ -36,7 +37,8 @@ export async function drainNetwork({ network }: World): Promise<void> {
 /** A new company with one phone for each user. Their first syncs are under way. */
 export async function createWorld(server: RealServer, random: Random, ledger: Ledger): Promise<World> {
   const company = await server.createCompany(COMPANY_SPEC);
-  const network = createNetwork(server.baseUrl, random, ledger);
+  const checkReplay = createReplayCheck(server, company.credentials[0]?.token ?? '', ledger);
+  const network = createNetwork(server.baseUrl, random, ledger, checkReplay);
   const world: World = { server, company, random, ledger, network, phones: [], canFail: true };
   for (const [index, credentials] of company.credentials.entries()) {
     const phone = new Phone(`phone-${index + 1}`, network.connection, {
