@@ -1,8 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Progress } from '../../domain/progress';
 import { Header } from '../../shared/components/Header';
 import { IconButton } from '../../shared/components/IconButton';
 import { ProgressBar } from '../../shared/components/ProgressBar';
@@ -10,20 +9,42 @@ import { Text } from '../../shared/components/Text';
 import type { CheckStage } from '../../shared/scanTypes';
 import { spacing } from '../../shared/theme/tokens';
 import { SyncPill } from '../../sync/components/SyncPill';
+import { useStageProgress } from './useStageProgress';
 
-interface CheckHeaderProps {
-  title: string;
+interface CheckProgressProps {
+  eventId: string;
   stage: CheckStage;
-  progress: Progress;
-  /** `progress` from 0 to 1. */
-  ratio: number;
+}
+
+function CheckProgress({ eventId, stage }: CheckProgressProps): ReactElement {
+  const { t } = useTranslation('materialCheck');
+  const { doneCount, totalCount, ratio, summary } = useStageProgress(eventId, stage);
+  return (
+    <>
+      <View style={styles.row}>
+        <Text variant="body" color="onBrand">
+          <Text variant="headline" color="onBrand" isTabular>
+            {doneCount}/{totalCount}
+          </Text>{' '}
+          {t(`progressWord.${stage}`)}
+        </Text>
+        <SyncPill />
+      </View>
+      <ProgressBar progress={ratio} variant="onBrand" accessibilityLabel={summary} />
+    </>
+  );
+}
+
+interface CheckHeaderProps extends CheckProgressProps {
+  title: string;
   isSearchOpen: boolean;
   onToggleSearch: () => void;
   onBack: () => void;
 }
 
-export function CheckHeader(props: CheckHeaderProps): ReactElement {
-  const { stage, progress, isSearchOpen } = props;
+/** A scan renders only the progress. */
+export const CheckHeader = memo(function CheckHeader(props: CheckHeaderProps): ReactElement {
+  const { isSearchOpen } = props;
   const { t } = useTranslation(['materialCheck', 'common']);
   const searchButton = (
     <IconButton
@@ -36,23 +57,10 @@ export function CheckHeader(props: CheckHeaderProps): ReactElement {
 
   return (
     <Header title={props.title} onBack={props.onBack} right={searchButton}>
-      <View style={styles.row}>
-        <Text variant="body" color="onBrand">
-          <Text variant="headline" color="onBrand" isTabular>
-            {progress.doneCount}/{progress.totalCount}
-          </Text>{' '}
-          {t(`progressWord.${stage}`)}
-        </Text>
-        <SyncPill />
-      </View>
-      <ProgressBar
-        progress={props.ratio}
-        variant="onBrand"
-        accessibilityLabel={t(`progress.${stage}`, { ...progress })}
-      />
+      <CheckProgress eventId={props.eventId} stage={props.stage} />
     </Header>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { LineEntry } from '../../domain/lineGroups';
-import { countStages, getProgress } from '../../domain/progress';
 import type { Event } from '../../domain/records';
 import { useScanCheck } from '../../scanner/check/useScanCheck';
 import { ScannerLayout } from '../../scanner/input/ScannerLayout';
@@ -12,12 +11,13 @@ import { SearchField } from '../../shared/components/SearchField';
 import { useAndroidBack } from '../../shared/hooks/useAndroidBack';
 import type { CheckStage } from '../../shared/scanTypes';
 import { SyncBanner } from '../../sync/components/SyncBanner';
-import { useRecords } from '../../sync/hooks';
+import { useRecord } from '../../sync/hooks';
 import { CheckHeader } from './CheckHeader';
 import { styles } from './CheckLayout.styles';
 import { LineDetailsSheet } from './LineDetailsSheet';
 import { StageListContext } from './StageListContext';
 import { StageTabs } from './StageTabs';
+import { useStageProgress } from './useStageProgress';
 
 interface CheckLayoutProps {
   event: Event;
@@ -39,20 +39,16 @@ export function CheckLayout({
   const { t } = useTranslation('materialCheck');
   const target = useMemo(() => ({ kind: 'event', eventId, stage }) as const, [eventId, stage]);
   const scanCheck = useScanCheck(target);
-  const counts = useRecords((view) => countStages(view.getEventLines(eventId)), [eventId]);
+  const { summary, ratio } = useStageProgress(eventId, stage);
   /** Null while the search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
   const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
-  const selectedLine = useRecords(
-    (view) => (selectedItemId === null ? undefined : view.getLine(eventId, selectedItemId)),
-    [eventId, selectedItemId],
+  const selectedLine = useRecord((view) =>
+    selectedItemId === null ? undefined : view.getLine(eventId, selectedItemId),
   );
   const selectLine = useCallback(({ line }: LineEntry) => setSelectedItemId(line.itemId), []);
+  const toggleSearch = useCallback(() => setQuery((current) => (current === null ? '' : null)), []);
   useAndroidBack(query !== null, () => setQuery(null));
-
-  const progress = getProgress(counts, stage);
-  const summary = t(`progress.${stage}`, { ...progress });
-  const ratio = progress.totalCount === 0 ? 0 : progress.doneCount / progress.totalCount;
 
   const { clearFeedback } = scanCheck.scannerProps.scanFeedback;
   const selectStage = useCallback(
@@ -62,6 +58,16 @@ export function CheckLayout({
       onSelectStage(nextStage);
     },
     [clearFeedback, onSelectStage],
+  );
+  const listState = useMemo(
+    () => ({
+      eventId,
+      stage,
+      query: query?.trim() ?? '',
+      onSelectLine: selectLine,
+      onSelectStage: selectStage,
+    }),
+    [eventId, stage, query, selectLine, selectStage],
   );
 
   return (
@@ -75,14 +81,13 @@ export function CheckLayout({
         <CheckHeader
           title={event.name}
           stage={stage}
-          progress={progress}
-          ratio={ratio}
+          eventId={eventId}
           isSearchOpen={query !== null}
-          onToggleSearch={() => setQuery(query === null ? '' : null)}
+          onToggleSearch={toggleSearch}
           onBack={onBack}
         />
       }
-      footer={<StageTabs stage={stage} counts={counts} onSelect={selectStage} />}
+      footer={<StageTabs eventId={eventId} stage={stage} onSelect={selectStage} />}
     >
       <SyncBanner />
       {query !== null && (
@@ -95,18 +100,7 @@ export function CheckLayout({
           />
         </View>
       )}
-      <StageListContext
-        value={{
-          eventId,
-          stage,
-          counts,
-          query: query?.trim() ?? '',
-          onSelectLine: selectLine,
-          onSelectStage: selectStage,
-        }}
-      >
-        {children}
-      </StageListContext>
+      <StageListContext value={listState}>{children}</StageListContext>
       {selectedLine && (
         <LineDetailsSheet
           line={selectedLine}

@@ -18,6 +18,7 @@ import { StageCompleteCard } from './StageCompleteCard';
 import type { StageListState } from './StageListContext';
 import { StageListContext } from './StageListContext';
 import { useLineGroups } from './useLineGroups';
+import { useStageCounts } from './useStageProgress';
 
 const GROUP_TONES = [
   ['pending', 'warning'],
@@ -31,19 +32,13 @@ export function StageList(): ReactElement | null {
   return useRoute().name === state.stage ? <GroupedLines {...state} /> : null;
 }
 
-function GroupedLines({
-  eventId,
-  stage,
-  counts,
-  query,
-  onSelectLine,
-  onSelectStage,
-}: StageListState): ReactElement {
+function GroupedLines({ eventId, stage, query, onSelectLine, onSelectStage }: StageListState): ReactElement {
   const { t } = useTranslation('materialCheck');
   const session = useSession();
   const navigation = useNavigation();
   const nowMs = useNow();
   const groups = useLineGroups(eventId, stage, query);
+  const counts = useStageCounts(eventId);
   const hasMissingItems = stage === 'return' && counts.loaded > 0;
 
   const sections = useMemo(() => {

@@ -1,14 +1,12 @@
 import { createContext } from 'react';
 
 import type { LineEntry } from '../../domain/lineGroups';
-import type { StageCounts } from '../../domain/progress';
 import type { CheckStage } from '../../shared/scanTypes';
 
 export interface StageListState {
   eventId: string;
   /** The selected tab. */
   stage: CheckStage;
-  counts: StageCounts;
   query: string;
   onSelectLine: (entry: LineEntry) => void;
   onSelectStage: (stage: CheckStage) => void;

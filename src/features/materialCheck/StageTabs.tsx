@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Progress, StageCounts } from '../../domain/progress';
+import type { Progress } from '../../domain/progress';
 import { getProgress } from '../../domain/progress';
 import { CHECK_STAGES } from '../../domain/stages';
 import { Text } from '../../shared/components/Text';
@@ -11,10 +11,11 @@ import { useCompactLayout } from '../../shared/hooks/useCompactLayout';
 import type { CheckStage } from '../../shared/scanTypes';
 import { createStyles } from '../../shared/theme/createStyles';
 import { COMPACT_MAX_FONT_SCALE, sizes, spacing } from '../../shared/theme/tokens';
+import { useStageCounts } from './useStageProgress';
 
 interface StageTabsProps {
+  eventId: string;
   stage: CheckStage;
-  counts: StageCounts;
   onSelect: (stage: CheckStage) => void;
 }
 
@@ -56,7 +57,8 @@ const StageTab = memo(function StageTab({
   );
 });
 
-export function StageTabs({ stage: selectedStage, counts, onSelect }: StageTabsProps): ReactElement {
+export function StageTabs({ eventId, stage: selectedStage, onSelect }: StageTabsProps): ReactElement {
+  const counts = useStageCounts(eventId);
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.tabs}>

@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { KeyboardAvoider } from '../../shared/components/KeyboardAvoider';
@@ -69,6 +69,10 @@ export function ScannerLayout(props: ScannerLayoutProps): ReactElement {
   const { setMode } = inputs;
   const closeCamera = useCallback(() => setMode(null), [setMode]);
   const openKeyboard = useCallback(() => setMode('keyboard'), [setMode]);
+  const camera = useMemo(
+    () => ({ isOpen: isCameraOpen, openCamera: () => setMode('camera') }),
+    [isCameraOpen, setMode],
+  );
   // A screen that opens on the camera has no earlier state to go back to.
   useAndroidBack(isCameraOpen && props.initialMode !== 'camera', closeCamera);
 
@@ -103,9 +107,7 @@ export function ScannerLayout(props: ScannerLayoutProps): ReactElement {
 
       {isContentVisible && (
         <View style={styles.content}>
-          <ScannerCameraContext value={{ isOpen: isCameraOpen, openCamera: () => setMode('camera') }}>
-            {props.children}
-          </ScannerCameraContext>
+          <ScannerCameraContext value={camera}>{props.children}</ScannerCameraContext>
           {!isCameraOpen && toast}
         </View>
       )}

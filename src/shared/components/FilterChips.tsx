@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 
@@ -7,6 +7,33 @@ import { radius, sizes, spacing, typography } from '../theme/tokens';
 
 const CHIP_HEIGHT = 32;
 const TOUCH_MARGIN = (sizes.touchTarget - CHIP_HEIGHT) / 2;
+
+interface FilterChipProps<Value> {
+  value: Value;
+  label: string;
+  isSelected: boolean;
+  onSelect: (value: Value) => void;
+}
+
+function FilterChip<Value>({ value, label, isSelected, onSelect }: FilterChipProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <PaperChip
+      compact
+      selected={isSelected}
+      showSelectedCheck={false}
+      hitSlop={{ top: TOUCH_MARGIN, bottom: TOUCH_MARGIN }}
+      onPress={() => onSelect(value)}
+      style={[styles.chip, isSelected && styles.selectedChip]}
+      textStyle={[styles.label, isSelected && styles.selectedLabel]}
+    >
+      {label}
+    </PaperChip>
+  );
+}
+
+// A keystroke in a search changes the count of one chip. `memo` drops the type parameter.
+const MemoizedFilterChip = memo(FilterChip) as typeof FilterChip;
 
 interface FilterChipsProps<Value> {
   options: readonly { value: Value; label: string }[];
@@ -26,23 +53,14 @@ export function FilterChips<Value extends string>({
   parentPadding = spacing.lg,
 }: FilterChipsProps<Value>): ReactElement {
   const styles = useStyles();
-  const chips = options.map((option) => {
-    const isSelected = option.value === value;
-    return (
-      <PaperChip
-        key={option.value}
-        compact
-        selected={isSelected}
-        showSelectedCheck={false}
-        hitSlop={{ top: TOUCH_MARGIN, bottom: TOUCH_MARGIN }}
-        onPress={() => onChange(option.value)}
-        style={[styles.chip, isSelected && styles.selectedChip]}
-        textStyle={[styles.label, isSelected && styles.selectedLabel]}
-      >
-        {option.label}
-      </PaperChip>
-    );
-  });
+  const chips = options.map((option) => (
+    <MemoizedFilterChip
+      key={option.value}
+      {...option}
+      isSelected={option.value === value}
+      onSelect={onChange}
+    />
+  ));
 
   if (isWrapping) return <View style={[styles.row, styles.wrapping]}>{chips}</View>;
   return (

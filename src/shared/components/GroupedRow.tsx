@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Divider } from 'react-native-paper';
 
@@ -13,13 +13,17 @@ interface GroupedRowProps {
   children: ReactNode;
 }
 
+const RowDivider = memo(function RowDivider(): ReactElement {
+  const { cardPadding } = useCompactLayout();
+  return <Divider bold style={{ marginHorizontal: cardPadding }} />;
+});
+
 /** One row's slice of a card. Consecutive slices look like one card, and a list can virtualise them. */
 export function GroupedRow({ isFirst, isLast, style, children }: GroupedRowProps): ReactElement {
   const styles = useStyles();
-  const { cardPadding } = useCompactLayout();
   return (
     <View style={[styles.row, isFirst && styles.first, isLast && styles.last, style]}>
-      {!isFirst && <Divider bold style={{ marginHorizontal: cardPadding }} />}
+      {!isFirst && <RowDivider />}
       {children}
     </View>
   );

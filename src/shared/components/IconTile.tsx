@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../theme/colors';
@@ -15,7 +15,12 @@ interface IconTileProps {
   isRound?: boolean;
 }
 
-export function IconTile({ icon, tone = 'neutral', size = 40, isRound }: IconTileProps): ReactElement {
+export const IconTile = memo(function IconTile({
+  icon,
+  tone = 'neutral',
+  size = 40,
+  isRound,
+}: IconTileProps): ReactElement {
   const { colors } = useTheme();
   // A round tile stands on the page, where the tile colour is too faint.
   const backgroundColor = tone === 'neutral' && !isRound ? colors.tile : colors.tints[tone];
@@ -24,7 +29,7 @@ export function IconTile({ icon, tone = 'neutral', size = 40, isRound }: IconTil
       <Icon name={icon} size={Math.round(size * ICON_TO_TILE_RATIO)} color={tone} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.tile },

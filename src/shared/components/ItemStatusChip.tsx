@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from './Chip';
@@ -11,7 +11,12 @@ const STATUS_APPEARANCES = {
   lost: { tone: 'danger', icon: 'help-circle' },
 } as const;
 
-export function ItemStatusChip({ status }: { status: keyof typeof STATUS_APPEARANCES }): ReactElement {
+/** Memoised, because a recycled row usually keeps its status. */
+export const ItemStatusChip = memo(function ItemStatusChip({
+  status,
+}: {
+  status: keyof typeof STATUS_APPEARANCES;
+}): ReactElement {
   const { t } = useTranslation();
   return <Chip label={t(`itemStatus.${status}`)} {...STATUS_APPEARANCES[status]} />;
-}
+});
