@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -43,7 +43,7 @@ interface CheckHeaderProps extends CheckProgressProps {
 }
 
 /** A scan renders only the progress. */
-export const CheckHeader = memo(function CheckHeader(props: CheckHeaderProps): ReactElement {
+export function CheckHeader(props: CheckHeaderProps): ReactElement {
   const { isSearchOpen } = props;
   const { t } = useTranslation(['materialCheck', 'common']);
   const searchButton = (
@@ -60,7 +60,7 @@ export const CheckHeader = memo(function CheckHeader(props: CheckHeaderProps): R
       <CheckProgress eventId={props.eventId} stage={props.stage} />
     </Header>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {

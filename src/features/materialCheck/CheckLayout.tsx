@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { LineEntry } from '../../domain/lineGroups';
 import type { Event } from '../../domain/records';
 import { useScanCheck } from '../../scanner/check/useScanCheck';
+import { CameraSummary } from '../../scanner/input/CameraSummary';
 import { ScannerLayout } from '../../scanner/input/ScannerLayout';
 import { SearchField } from '../../shared/components/SearchField';
 import { useAndroidBack } from '../../shared/hooks/useAndroidBack';
@@ -27,7 +28,15 @@ interface CheckLayoutProps {
   children: ReactNode;
 }
 
-/** What the three tabs share: the scanner, the header, the search and the line details. */
+function StageSummary({ eventId, stage }: { eventId: string; stage: CheckStage }): ReactElement {
+  const { summary, ratio } = useStageProgress(eventId, stage);
+  return <CameraSummary text={summary} progress={ratio} />;
+}
+
+/**
+ * What the three tabs share: the scanner, the header, the search and the line details. A scan does not render it,
+ * because each part that shows a count reads the records itself.
+ */
 export function CheckLayout({
   event,
   stage,
@@ -39,7 +48,6 @@ export function CheckLayout({
   const { t } = useTranslation('materialCheck');
   const target = useMemo(() => ({ kind: 'event', eventId, stage }) as const, [eventId, stage]);
   const scanCheck = useScanCheck(target);
-  const { summary, ratio } = useStageProgress(eventId, stage);
   /** Null while the search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
   const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
@@ -47,7 +55,6 @@ export function CheckLayout({
     selectedItemId === null ? undefined : view.getLine(eventId, selectedItemId),
   );
   const selectLine = useCallback(({ line }: LineEntry) => setSelectedItemId(line.itemId), []);
-  const toggleSearch = useCallback(() => setQuery((current) => (current === null ? '' : null)), []);
   useAndroidBack(query !== null, () => setQuery(null));
 
   const { clearFeedback } = scanCheck.scannerProps.scanFeedback;
@@ -74,8 +81,7 @@ export function CheckLayout({
     <ScannerLayout
       {...scanCheck.scannerProps}
       title={event.name}
-      summary={summary}
-      progress={ratio}
+      summary={<StageSummary eventId={eventId} stage={stage} />}
       isPaused={selectedLine !== undefined}
       header={
         <CheckHeader
@@ -83,7 +89,7 @@ export function CheckLayout({
           stage={stage}
           eventId={eventId}
           isSearchOpen={query !== null}
-          onToggleSearch={toggleSearch}
+          onToggleSearch={() => setQuery(query === null ? '' : null)}
           onBack={onBack}
         />
       }

@@ -5,6 +5,7 @@ import { getMovementName } from '../../domain/jobs';
 import type { Movement } from '../../domain/records';
 import { useScanCheck } from '../../scanner/check/useScanCheck';
 import { useTargetLabel } from '../../scanner/check/useTargetLabel';
+import { CameraSummary } from '../../scanner/input/CameraSummary';
 import { ScannerLayout } from '../../scanner/input/ScannerLayout';
 import { Banner } from '../../shared/components/Banner';
 import { Button } from '../../shared/components/Button';
@@ -55,8 +56,7 @@ function DispatchDetail({ movement, onBack }: { movement: Movement; onBack: () =
         header={
           <DispatchHeader title={t('detail.return')} name={name} summary={summary} onBack={scanner.close} />
         }
-        summary={summary.progressText}
-        progress={summary.progress}
+        summary={<CameraSummary text={summary.progressText} progress={summary.progress} />}
         footer={
           <Button
             variant={isOpen ? 'secondary' : 'primary'}

@@ -5,6 +5,7 @@ import { listDraftItems } from '../../domain/dispatchLists';
 import type { Item } from '../../domain/records';
 import { useScanCheck } from '../../scanner/check/useScanCheck';
 import { FeedbackToast } from '../../scanner/input/FeedbackToast';
+import { CameraSummary } from '../../scanner/input/CameraSummary';
 import { ScannerLayout } from '../../scanner/input/ScannerLayout';
 import { ItemPickerSheet } from '../../scanner/picker/ItemPickerSheet';
 import { Banner } from '../../shared/components/Banner';
@@ -54,7 +55,7 @@ export function NewDispatchScreen({ navigation }: RootScreenProps<'NewDispatch'>
         initialMode="camera"
         title={t('form.title')}
         header={<Header title={t('form.title')} onBack={scanner.close} />}
-        summary={t('common:itemCount', { count: items.length })}
+        summary={<CameraSummary text={t('common:itemCount', { count: items.length })} />}
         footer={<Button label={t('common:actions.done')} onPress={scanner.close} />}
       >
         <DraftItemList items={items} empty={emptyNote} />

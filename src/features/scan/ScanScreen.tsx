@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { listRecentReturns } from '../../domain/recentReturns';
 import { listUndoEntries } from '../../scanner/check/undoHistory';
 import { useScanCheck } from '../../scanner/check/useScanCheck';
+import { CameraSummary } from '../../scanner/input/CameraSummary';
 import { ScannerLayout } from '../../scanner/input/ScannerLayout';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { Header } from '../../shared/components/Header';
@@ -57,7 +58,7 @@ export function ScanScreen(): ReactElement {
           )}
         </Header>
       }
-      summary={summary}
+      summary={<CameraSummary text={summary} />}
       scanFeedback={scanFeedback}
       onRead={isReturning ? scannerProps.onRead : lookUp}
       onSweep={isReturning ? scannerProps.onSweep : undefined}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ToastView } from '../../shared/components/ToastView';
@@ -11,7 +11,10 @@ const CUE_TONES: Record<ScanCue, Tone> = { success: 'success', repeat: 'warning'
 
 /** Floats at the bottom of its parent. */
 export function FeedbackToast({ scanFeedback }: { scanFeedback: ScanFeedbackState }): ReactElement | null {
-  const { feedback, clearFeedback } = scanFeedback;
+  const { store, clearFeedback } = scanFeedback;
+  // `useStore` would render the toast before the scan's records, and lay the screen out twice.
+  const [feedback, setFeedback] = useState(store.getState);
+  useEffect(() => store.subscribe(setFeedback), [store]);
   if (!feedback) return null;
 
   const actions = feedback.actions?.map((action) => ({

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsReaderConnected } from '../../rfid/ReaderContext';
@@ -45,20 +45,20 @@ function CameraFault({ inputs }: { inputs: ScanInputs }): ReactElement | null {
   );
 }
 
-const NfcHint = memo(function NfcHint({ isEnabled }: { isEnabled: boolean }): ReactElement {
+function NfcHint({ isEnabled }: { isEnabled: boolean }): ReactElement {
   const { t } = useTranslation(['scanner', 'common']);
   const { nfc } = useServices();
   if (isEnabled) return <Banner tone="success" icon="cellphone-nfc" title={t('nfc.hint')} />;
 
   const action = { label: t('common:actions.openSettings'), onPress: () => nfc.openSettings() };
   return <Banner tone="warning" icon="cellphone-nfc-off" title={t('nfc.disabled')} action={action} />;
-});
+}
 
-const RfidHint = memo(function RfidHint(): ReactElement {
+function RfidHint(): ReactElement {
   const { t } = useTranslation('scanner');
   return useIsReaderConnected() ? (
     <Banner tone="success" icon="access-point" title={t('rfid.hint')} />
   ) : (
     <Banner tone="warning" icon="bluetooth-off" title={t('rfid.disconnected')} />
   );
-});
+}

@@ -6,6 +6,7 @@ import { Keyboard, Modal } from 'react-native';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { Header } from '../../shared/components/Header';
 import type { CodeRead } from '../../shared/scanTypes';
+import { CameraSummary } from './CameraSummary';
 import { ScannerLayout } from './ScannerLayout';
 import { useScanCue } from './useScanCue';
 import { useScanFeedback } from './useScanFeedback';
@@ -56,7 +57,7 @@ export function SingleCodeScanner({ isVisible, title, onRead, onClose }: ScanShe
     <ScannerLayout
       title={title}
       header={<Header title={title} onBack={onClose} />}
-      summary={t('sheet.cameraHint')}
+      summary={<CameraSummary text={t('sheet.cameraHint')} />}
       scanFeedback={scanFeedback}
       onRead={handleRead}
       onCloseCamera={onClose}

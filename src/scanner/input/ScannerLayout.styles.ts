@@ -3,15 +3,6 @@ import { radius, spacing } from '../../shared/theme/tokens';
 
 export const useStyles = createStyles(({ colors, shadows }) => ({
   screen: { backgroundColor: colors.page },
-  summary: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.page,
-  },
-  summaryRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  summaryText: { flex: 1 },
   content: { flex: 1 },
   dock: {
     gap: spacing.sm,

@@ -14,7 +14,15 @@ import { useScanFeedback } from './useScanFeedback';
 const Stack = createNativeStackNavigator();
 
 function TestScanner({ onRead }: { onRead: (read: CodeRead) => void }) {
-  return <ScannerLayout title="Test" header={null} scanFeedback={useScanFeedback()} onRead={onRead} />;
+  return (
+    <ScannerLayout
+      title="Test"
+      header={null}
+      summary={null}
+      scanFeedback={useScanFeedback()}
+      onRead={onRead}
+    />
+  );
 }
 
 async function renderScanner(prepare?: (services: FakeServices) => void) {

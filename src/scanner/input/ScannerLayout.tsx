@@ -2,8 +2,6 @@ import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { KeyboardAvoider } from '../../shared/components/KeyboardAvoider';
-import { ProgressBar } from '../../shared/components/ProgressBar';
-import { Text } from '../../shared/components/Text';
 import { useAndroidBack } from '../../shared/hooks/useAndroidBack';
 import { useBottomInset } from '../../shared/hooks/useBottomInset';
 import type { CodeRead } from '../../shared/scanTypes';
@@ -15,7 +13,6 @@ import { ScanControls } from './ScanControls';
 import type { ScanMode } from './scanMode';
 import { ScannerCameraContext } from './ScannerCameraContext';
 import { useStyles } from './ScannerLayout.styles';
-import { TypeCodeButton } from './TypeCodeButton';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import type { ScanFeedbackState } from './useScanFeedback';
 import { useScanInputs } from './useScanInputs';
@@ -25,10 +22,8 @@ interface ScannerLayoutProps {
   title: string;
   /** Shown while the camera is closed. */
   header: ReactNode;
-  /** Shown beneath the live camera. */
-  summary?: string;
-  /** From 0 to 1; shown beneath `summary`. */
-  progress?: number;
+  /** A `CameraSummary`. */
+  summary: ReactNode;
   scanFeedback: ScanFeedbackState;
   /** Called only while the screen is focused and the app is in the foreground. */
   onRead: (read: CodeRead) => void;
@@ -49,7 +44,7 @@ interface ScannerLayoutProps {
 
 /** The scanner of every screen that takes a code: camera, NFC, RFID single and keyboard, around a list. */
 export function ScannerLayout(props: ScannerLayoutProps): ReactElement {
-  const { summary, progress, scanFeedback, isCameraExpanded = false } = props;
+  const { scanFeedback, isCameraExpanded = false } = props;
   const styles = useStyles();
   const inputs = useScanInputs({
     initialMode: props.initialMode ?? null,
@@ -65,12 +60,15 @@ export function ScannerLayout(props: ScannerLayoutProps): ReactElement {
   const isContentVisible = !(isCameraOpen && isCameraExpanded);
   const isOverTabBar = props.hasTabBar && !isKeyboardVisible;
   const toast = <FeedbackToast scanFeedback={scanFeedback} />;
-  // A read renders this component. The controls are memoised, so their callbacks are stable.
   const { setMode } = inputs;
+  // The controls are memoised, because most screens render this component for each read.
   const closeCamera = useCallback(() => setMode(null), [setMode]);
-  const openKeyboard = useCallback(() => setMode('keyboard'), [setMode]);
   const camera = useMemo(
-    () => ({ isOpen: isCameraOpen, openCamera: () => setMode('camera') }),
+    () => ({
+      isOpen: isCameraOpen,
+      openCamera: () => setMode('camera'),
+      openKeyboard: () => setMode('keyboard'),
+    }),
     [isCameraOpen, setMode],
   );
   // A screen that opens on the camera has no earlier state to go back to.
@@ -91,26 +89,15 @@ export function ScannerLayout(props: ScannerLayoutProps): ReactElement {
         props.header
       )}
 
-      {isCameraOpen && (
-        <View style={styles.summary}>
-          <View style={styles.summaryRow}>
-            <Text variant="section" isTabular style={styles.summaryText}>
-              {summary}
-            </Text>
-            <TypeCodeButton onPress={openKeyboard} />
+      <ScannerCameraContext value={camera}>
+        {isCameraOpen && props.summary}
+        {isContentVisible && (
+          <View style={styles.content}>
+            {props.children}
+            {!isCameraOpen && toast}
           </View>
-          {progress !== undefined && (
-            <ProgressBar progress={progress} variant="page" accessibilityLabel={summary ?? props.title} />
-          )}
-        </View>
-      )}
-
-      {isContentVisible && (
-        <View style={styles.content}>
-          <ScannerCameraContext value={camera}>{props.children}</ScannerCameraContext>
-          {!isCameraOpen && toast}
-        </View>
-      )}
+        )}
+      </ScannerCameraContext>
 
       <View style={[styles.dock, { paddingBottom }, isOverTabBar && styles.dockOverTabBar]}>
         <ModePanel inputs={inputs} />

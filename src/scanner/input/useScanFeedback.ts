@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LabelledAction } from '../../shared/components/LinkButton';
 import type { ScanCue } from '../../shared/services/deviceTypes';
@@ -22,7 +23,8 @@ export interface ScanFeedback {
 }
 
 export interface ScanFeedbackState {
-  feedback: ScanFeedback | null;
+  /** A store, so that a new feedback renders the toast and not its screen. */
+  store: StoreApi<ScanFeedback | null>;
   showFeedback: (feedback: ScanFeedback) => void;
   clearFeedback: () => void;
 }
@@ -31,25 +33,31 @@ export interface ScanFeedbackState {
 export function useScanFeedback(): ScanFeedbackState {
   const { nfc } = useServices();
   const playCue = useScanCue();
-  const [feedback, setFeedback] = useState<ScanFeedback | null>(null);
-  const clearFeedback = useCallback(() => setFeedback(null), []);
+  const [store] = useState(() => createStore<ScanFeedback | null>(() => null));
+  const clearFeedback = useCallback(() => store.setState(null, true), [store]);
 
   const showFeedback = useCallback(
-    (nextFeedback: ScanFeedback) => {
-      const message = [nextFeedback.title, nextFeedback.detail].filter(Boolean).join('. ');
-      setFeedback(nextFeedback);
-      playCue(nextFeedback.cue);
+    (feedback: ScanFeedback) => {
+      const message = [feedback.title, feedback.detail].filter(Boolean).join('. ');
+      store.setState(feedback, true);
+      playCue(feedback.cue);
       AccessibilityInfo.announceForAccessibility(message);
       nfc.showMessage(message);
     },
-    [nfc, playCue],
+    [store, nfc, playCue],
   );
 
   useEffect(() => {
-    if (!feedback || feedback.isPersistent) return undefined;
-    const timer = setTimeout(clearFeedback, FEEDBACK_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [feedback, clearFeedback]);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = store.subscribe((feedback) => {
+      clearTimeout(timer);
+      if (feedback && !feedback.isPersistent) timer = setTimeout(clearFeedback, FEEDBACK_DURATION_MS);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [store, clearFeedback]);
 
-  return { feedback, showFeedback, clearFeedback };
+  return { store, showFeedback, clearFeedback };
 }
