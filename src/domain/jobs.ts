@@ -10,8 +10,11 @@ export type JobView = Pick<RecordView, 'getEvent' | 'getItemLines' | 'getItemMov
 const returnedIdSets = new WeakMap<Movement, ReadonlySet<string>>();
 
 export function isReturnedOnMovement(movement: Movement, itemId: string): boolean {
-  const returnedIds = returnedIdSets.get(movement) ?? new Set(movement.returnedIds);
-  returnedIdSets.set(movement, returnedIds);
+  let returnedIds = returnedIdSets.get(movement);
+  if (!returnedIds) {
+    returnedIds = new Set(movement.returnedIds);
+    returnedIdSets.set(movement, returnedIds);
+  }
   return returnedIds.has(itemId);
 }
 

@@ -11,8 +11,8 @@ import type {
 } from './records';
 
 /**
- * Read access to the phone's records. Records and lists are immutable: a change replaces them, so
- * identity tells whether one changed. Lists have no defined order.
+ * Read access to the phone's records. Records and lists are immutable, and lists have no defined order.
+ * A record, the list of all records of a type and an event's lines keep their identity until they change.
  */
 export interface RecordView {
   /** Increases with each change to an item or a line. */

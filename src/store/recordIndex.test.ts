@@ -25,6 +25,25 @@ describe('RecordIndex', () => {
     expect(view.getItemByCode('ITEM-1')?.id).toBe('item-2');
   });
 
+  it('finds a code that returns to an item whose loss of it was never pulled', () => {
+    const view = createView({ items: [createItem({ id: 'a', qrCode: 'X' })] });
+    view.applyChanges({ saved: { items: [createItem({ id: 'b', qrCode: 'X' })] }, removedIds: {} });
+
+    const items = [createItem({ id: 'b', qrCode: 'Y' }), createItem({ id: 'a', qrCode: 'X' })];
+    view.applyChanges({ saved: { items }, removedIds: {} });
+
+    expect(view.getItemByCode('X')?.id).toBe('a');
+  });
+
+  it("returns an item's movement as it is after a return", () => {
+    const view = createView({ movements: [createMovement()] });
+    const movement = createMovement({ returnedIds: ['item-1'] });
+
+    view.applyChanges({ saved: { movements: [movement] }, removedIds: {} });
+
+    expect(view.getItemMovements('item-1')).toEqual([movement]);
+  });
+
   it('moves an item between cases', () => {
     const view = createView({ items: [createItem({ caseId: 'case-1' })] });
 

@@ -103,17 +103,18 @@ export class RecordIndex implements RecordView {
 
   getItemByCode(code: string): Item | undefined {
     this.backlog.flush();
-    return this.itemsByCode.get(code);
+    const itemId = this.itemsByCode.getId(code);
+    return itemId === undefined ? undefined : this.tables.items.get(itemId);
   }
 
   getItemsByCodeIgnoringCase(code: string): readonly Item[] {
     this.backlog.flush();
-    return this.itemsByCode.getIgnoringCase(code);
+    return this.tables.items.getMany(this.itemsByCode.getIdsIgnoringCase(code));
   }
 
   getCaseItems(caseId: string): readonly Item[] {
     this.backlog.flush();
-    return this.itemsByCase.get(caseId);
+    return this.tables.items.getMany(this.itemsByCase.getIds(caseId));
   }
 
   getLine(eventId: string, itemId: string): PickLine | undefined {
@@ -126,7 +127,7 @@ export class RecordIndex implements RecordView {
 
   getItemLines(itemId: string): readonly PickLine[] {
     this.backlog.flush();
-    return this.linesByItem.get(itemId);
+    return this.tables.lines.getMany(this.linesByItem.getIds(itemId));
   }
 
   getMovement(movementId: string): Movement | undefined {
@@ -138,7 +139,7 @@ export class RecordIndex implements RecordView {
   }
 
   getItemMovements(itemId: string): readonly Movement[] {
-    return this.movementsByItem.get(itemId);
+    return this.tables.movements.getMany(this.movementsByItem.getIds(itemId));
   }
 
   getOrder(orderId: string): MaintenanceOrder | undefined {
@@ -150,7 +151,7 @@ export class RecordIndex implements RecordView {
   }
 
   getItemOrders(itemId: string): readonly MaintenanceOrder[] {
-    return this.ordersByItem.get(itemId);
+    return this.tables.orders.getMany(this.ordersByItem.getIds(itemId));
   }
 
   getIncident(incidentId: string): Incident | undefined {
@@ -162,7 +163,7 @@ export class RecordIndex implements RecordView {
   }
 
   getItemIncidents(itemId: string): readonly Incident[] {
-    return this.incidentsByItem.get(itemId);
+    return this.tables.incidents.getMany(this.incidentsByItem.getIds(itemId));
   }
 
   getAttendance(eventId: string, userId: string): Attendance | undefined {
@@ -170,7 +171,7 @@ export class RecordIndex implements RecordView {
   }
 
   getEventAttendance(eventId: string): readonly Attendance[] {
-    return this.attendanceByEvent.get(eventId);
+    return this.tables.attendance.getMany(this.attendanceByEvent.getIds(eventId));
   }
 
   getCrewMember(userId: string): CrewMember | undefined {

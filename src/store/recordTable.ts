@@ -32,6 +32,15 @@ export class RecordTable<Row extends Identified> {
     return rowIndex === undefined ? undefined : this.rows[rowIndex];
   }
 
+  getMany(ids: readonly string[]): Row[] {
+    const rows: Row[] = [];
+    for (const id of ids) {
+      const row = this.get(id);
+      if (row) rows.push(row);
+    }
+    return rows;
+  }
+
   getAll(): readonly Row[] {
     this.cachedRows ??= this.rows.slice();
     return this.cachedRows;

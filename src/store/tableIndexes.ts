@@ -5,45 +5,44 @@ export const NO_ROWS: readonly never[] = [];
 
 type GroupKeys = string | readonly string[] | null;
 
-/** Rows by a foreign key. A change copies the row's groups, so it suits groups of up to a few hundred. */
+function areKeysEqual(left: GroupKeys, right: GroupKeys): boolean {
+  if (left === right) return true;
+  if (typeof left === 'string' || typeof right === 'string' || !left || !right) return false;
+  return left.length === right.length && left.every((key, index) => key === right[index]);
+}
+
+/**
+ * Row ids by a foreign key. A change that keeps the row's keys costs nothing. Any other copies the row's groups,
+ * so the index suits groups of up to a few hundred.
+ */
 export class GroupIndex<Row extends Identified> implements TableIndex<Row> {
-  private readonly groups = new Map<string, readonly Row[]>();
+  private readonly groups = new Map<string, readonly string[]>();
 
   constructor(private readonly getKeys: (row: Row) => GroupKeys) {}
 
-  get(key: string): readonly Row[] {
+  getIds(key: string): readonly string[] {
     return this.groups.get(key) ?? NO_ROWS;
   }
 
   update(previous: Row | undefined, next: Row | undefined): void {
     const previousKeys = previous ? this.getKeys(previous) : null;
     const nextKeys = next ? this.getKeys(next) : null;
-    if (next && previousKeys === nextKeys) {
-      this.forEachKey(nextKeys, next, this.replaceInGroup);
-      return;
-    }
-    if (previous) this.forEachKey(previousKeys, previous, this.removeFromGroup);
-    if (next) this.forEachKey(nextKeys, next, this.addToGroup);
+    if (areKeysEqual(previousKeys, nextKeys)) return;
+    if (previous) this.forEachKey(previousKeys, previous.id, this.removeFromGroup);
+    if (next) this.forEachKey(nextKeys, next.id, this.addToGroup);
   }
 
-  private forEachKey(keys: GroupKeys, row: Row, callback: (key: string, row: Row) => void): void {
-    if (typeof keys === 'string') callback(keys, row);
-    else keys?.forEach((key) => callback(key, row));
+  private forEachKey(keys: GroupKeys, id: string, callback: (key: string, id: string) => void): void {
+    if (typeof keys === 'string') callback(keys, id);
+    else keys?.forEach((key) => callback(key, id));
   }
 
-  private readonly addToGroup = (key: string, row: Row): void => {
-    this.groups.set(key, this.groups.get(key)?.concat(row) ?? [row]);
+  private readonly addToGroup = (key: string, id: string): void => {
+    this.groups.set(key, this.groups.get(key)?.concat(id) ?? [id]);
   };
 
-  private readonly replaceInGroup = (key: string, row: Row): void => {
-    this.groups.set(
-      key,
-      this.get(key).map((member) => (member.id === row.id ? row : member)),
-    );
-  };
-
-  private readonly removeFromGroup = (key: string, row: Row): void => {
-    const group = this.get(key).filter((member) => member.id !== row.id);
+  private readonly removeFromGroup = (key: string, id: string): void => {
+    const group = this.getIds(key).filter((memberId) => memberId !== id);
     if (group.length > 0) this.groups.set(key, group);
     else this.groups.delete(key);
   };
@@ -85,39 +84,48 @@ export class EventLineIndex implements TableIndex<PickLine> {
   }
 }
 
-/** Items by code, across the three code types. A merged item owns no code. */
-export class CodeIndex implements TableIndex<Item> {
-  private readonly itemsByCode = new Map<string, Item>();
+function hasSameCodes(left: Item, right: Item | undefined): boolean {
+  return (
+    left.qrCode === right?.qrCode &&
+    left.nfcUid === right.nfcUid &&
+    left.rfidEpc === right.rfidEpc &&
+    left.mergedIntoId === right.mergedIntoId
+  );
+}
 
-  /** Holds only QR codes with a lower-case letter: `itemsByCode` already has all others in upper case. */
-  private readonly itemsByUpperCaseCode = new GroupIndex<Item>(({ qrCode, mergedIntoId }) => {
+/** Item ids by code, across the three code types. A merged item owns no code. */
+export class CodeIndex implements TableIndex<Item> {
+  private readonly idsByCode = new Map<string, string>();
+
+  /** Holds only QR codes with a lower-case letter: `idsByCode` already has all others in upper case. */
+  private readonly idsByUpperCaseCode = new GroupIndex<Item>(({ qrCode, mergedIntoId }) => {
     const upperCaseCode = qrCode?.toUpperCase() ?? null;
     return mergedIntoId === null && upperCaseCode !== qrCode ? upperCaseCode : null;
   });
 
-  get(code: string): Item | undefined {
-    return this.itemsByCode.get(code);
+  getId(code: string): string | undefined {
+    return this.idsByCode.get(code);
   }
 
-  getIgnoringCase(code: string): readonly Item[] {
+  getIdsIgnoringCase(code: string): readonly string[] {
     const upperCaseCode = code.toUpperCase();
-    const item = this.itemsByCode.get(upperCaseCode);
-    const items = this.itemsByUpperCaseCode.get(upperCaseCode);
-    return item && !items.includes(item) ? [item, ...items] : items;
+    const id = this.idsByCode.get(upperCaseCode);
+    const ids = this.idsByUpperCaseCode.getIds(upperCaseCode);
+    return id !== undefined && !ids.includes(id) ? [id, ...ids] : ids;
   }
 
   update(previous: Item | undefined, next: Item | undefined): void {
-    this.itemsByUpperCaseCode.update(previous, next);
-    if (previous) {
+    this.idsByUpperCaseCode.update(previous, next);
+    if (previous && !hasSameCodes(previous, next)) {
       for (const code of [previous.qrCode, previous.nfcUid, previous.rfidEpc]) {
         // A pull can deliver the code's new owner before its previous one.
-        if (code !== null && this.itemsByCode.get(code) === previous) this.itemsByCode.delete(code);
+        if (code !== null && this.idsByCode.get(code) === previous.id) this.idsByCode.delete(code);
       }
     }
     if (next && next.mergedIntoId === null) {
-      if (next.qrCode !== null) this.itemsByCode.set(next.qrCode, next);
-      if (next.nfcUid !== null) this.itemsByCode.set(next.nfcUid, next);
-      if (next.rfidEpc !== null) this.itemsByCode.set(next.rfidEpc, next);
+      if (next.qrCode !== null) this.idsByCode.set(next.qrCode, next.id);
+      if (next.nfcUid !== null) this.idsByCode.set(next.nfcUid, next.id);
+      if (next.rfidEpc !== null) this.idsByCode.set(next.rfidEpc, next.id);
     }
   }
 }
