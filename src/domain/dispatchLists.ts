@@ -23,15 +23,27 @@ export function listMovements(view: RecordView, status: Movement['status']): Mov
 
 /** Each item once: two ids can name the same item after a merge. */
 function resolveItems(view: RecordView, itemIds: readonly string[]): Item[] {
-  return Array.from(new Set(itemIds.flatMap((itemId) => view.getItem(itemId) ?? [])));
+  const items = new Set(itemIds.map((itemId) => view.getItem(itemId)));
+  return Array.from(items).filter((item) => item !== undefined);
 }
 
-export function groupMovementItems(view: RecordView, movement: Movement): MovementItems {
-  const items = sortByItemName(resolveItems(view, movement.itemIds), (item) => item);
-  return {
-    outItems: items.filter((item) => !isReturnedOnMovement(movement, item.id)),
-    returnedItems: items.filter((item) => isReturnedOnMovement(movement, item.id)),
-  };
+/** Ids whose items a later page of a pull has yet to bring come last. */
+export function sortItemIdsByName(view: RecordView, itemIds: readonly string[]): string[] {
+  const sortedIds = sortByItemName(resolveItems(view, itemIds), (item) => item).map(({ id }) => id);
+  return [...sortedIds, ...itemIds.filter((itemId) => !view.getItem(itemId))];
+}
+
+/** `itemIds` are those of `movement`, in the order of the result. */
+export function groupMovementItems(
+  view: RecordView,
+  movement: Movement,
+  itemIds: readonly string[],
+): MovementItems {
+  const groups: MovementItems = { outItems: [], returnedItems: [] };
+  for (const item of resolveItems(view, itemIds)) {
+    (isReturnedOnMovement(movement, item.id) ? groups.returnedItems : groups.outItems).push(item);
+  }
+  return groups;
 }
 
 export function listDraftItems(view: RecordView, entries: readonly DispatchEntry[]): Item[] {

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useSyncExternalStore, type DependencyList } from 'react';
+import { useCallback, useMemo, type DependencyList } from 'react';
 import { useStore } from 'zustand';
 
 import type { RecordView } from '../domain/recordView';
@@ -48,7 +48,8 @@ export function useStoredValue<Value>(
   definition: StoredValue<Value>,
 ): [value: Value, setValue: (value: Value) => Promise<void>] {
   const { values } = useSession();
-  const value = useSyncExternalStore(values.subscribe, () => values.get(definition));
+  const store = useMemo(() => ({ getState: () => values, subscribe: values.subscribe }), [values]);
+  const value = useFocusedStore(store, (state) => state.get(definition));
   const setValue = useCallback((nextValue: Value) => values.set(definition, nextValue), [values, definition]);
   return [value, setValue];
 }

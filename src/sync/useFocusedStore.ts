@@ -1,6 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useReducer } from 'react';
-import type { StoreApi } from 'zustand/vanilla';
 
 /**
  * Like zustand's `useStore`, with two differences that keep a scan to one render of one screen:
@@ -9,7 +8,7 @@ import type { StoreApi } from 'zustand/vanilla';
  *   would render before them.
  */
 export function useFocusedStore<State, Result>(
-  store: StoreApi<State>,
+  store: { getState: () => State; subscribe: (listener: () => void) => () => void },
   select: (state: State) => Result,
 ): Result {
   // Undefined outside a screen.

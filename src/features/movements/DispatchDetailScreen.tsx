@@ -13,7 +13,7 @@ import { RemovedScreen } from '../../shared/components/RemovedScreen';
 import { Screen } from '../../shared/components/Screen';
 import type { RootScreenProps } from '../../shared/routes';
 import { SyncBanner } from '../../sync/components/SyncBanner';
-import { useRecords } from '../../sync/hooks';
+import { useRecord } from '../../sync/hooks';
 import { DispatchFacts } from './DispatchFacts';
 import { DispatchHeader } from './DispatchHeader';
 import { DispatchItemList } from './DispatchItemList';
@@ -23,10 +23,10 @@ import { useScannerToggle } from './useScannerToggle';
 export function DispatchDetailScreen({ route, navigation }: RootScreenProps<'DispatchDetail'>): ReactElement {
   const { movementId } = route.params;
   const { t } = useTranslation('movements');
-  const movement = useRecords((view) => view.getMovement(movementId), [movementId]);
+  const movement = useRecord((view) => view.getMovement(movementId));
   const goBack = (): void => navigation.goBack();
   if (!movement) return <RemovedScreen title={t('detail.title')} onBack={goBack} />;
-  return <DispatchDetail movement={movement} onBack={goBack} />;
+  return <DispatchDetail key={movementId} movement={movement} onBack={goBack} />;
 }
 
 function DispatchDetail({ movement, onBack }: { movement: Movement; onBack: () => void }): ReactElement {

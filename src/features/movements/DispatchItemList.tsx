@@ -1,19 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDisplayCode } from '../../domain/codes';
-import { groupMovementItems } from '../../domain/dispatchLists';
-import { getItemSubtitle } from '../../domain/itemText';
-import { isReturnedOnMovement } from '../../domain/jobs';
+import { groupMovementItems, sortItemIdsByName } from '../../domain/dispatchLists';
 import type { Item, Movement } from '../../domain/records';
 import { CardList } from '../../shared/components/CardList';
-import { Icon } from '../../shared/components/Icon';
-import { ItemIconTile } from '../../shared/components/ItemIconTile';
-import { ItemStatusChip } from '../../shared/components/ItemStatusChip';
-import { ListRow } from '../../shared/components/ListRow';
 import { useRecords } from '../../sync/hooks';
 import { useSession } from '../../sync/SessionContext';
+import { DispatchItemRow } from './DispatchItemRow';
 
 interface DispatchItemListProps {
   movement: Movement;
@@ -24,32 +17,17 @@ interface DispatchItemListProps {
 
 export function DispatchItemList({ movement, header, onReturnByHand }: DispatchItemListProps): ReactElement {
   const { t } = useTranslation('movements');
-  const navigation = useNavigation();
   const session = useSession();
-  const { outItems, returnedItems } = useRecords((view) => groupMovementItems(view, movement), [movement]);
-
-  function renderRow(item: Item): ReactElement {
-    const isReturned = isReturnedOnMovement(movement, item.id);
-    const content = {
-      testID: `${isReturned ? 'returned' : 'out'}-${getDisplayCode(item) ?? item.id}`,
-      left: <ItemIconTile item={item} tone={isReturned ? 'success' : undefined} />,
-      title: item.name,
-      subtitle: getItemSubtitle(item),
-    };
-    if (!isReturned && onReturnByHand) {
-      const action = { label: t('detail.returnByHand'), onPress: () => onReturnByHand(item.id) };
-      return <ListRow {...content} action={action} />;
-    }
-    return (
-      <ListRow
-        {...content}
-        right={
-          isReturned ? <Icon name="check-circle" color="success" /> : <ItemStatusChip status={item.status} />
-        }
-        onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
-      />
-    );
-  }
+  // A dispatch keeps its items, so a scan does not sort them again.
+  const [itemIds] = useState(() => sortItemIdsByName(session.view, movement.itemIds));
+  const { outItems, returnedItems } = useRecords(
+    (view) => groupMovementItems(view, movement, itemIds),
+    [movement, itemIds],
+  );
+  const renderRow = useCallback(
+    (item: Item) => <DispatchItemRow item={item} movementId={movement.id} onReturnByHand={onReturnByHand} />,
+    [movement.id, onReturnByHand],
+  );
 
   return (
     <CardList

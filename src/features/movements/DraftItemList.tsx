@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 
+import { getDisplayCode } from '../../domain/codes';
 import { isBlockedStatus } from '../../domain/itemStatus';
 import { getItemSubtitle } from '../../domain/itemText';
 import { findOpenJobs } from '../../domain/jobs';
@@ -13,6 +15,7 @@ import { ItemIconTile } from '../../shared/components/ItemIconTile';
 import { ListRow } from '../../shared/components/ListRow';
 import { useSaveErrorToast } from '../../shared/hooks/useSaveErrorToast';
 import { joinLines } from '../../shared/utils/joinText';
+import { useRecord } from '../../sync/hooks';
 import { useSession } from '../../sync/SessionContext';
 
 interface DraftItemListProps {
@@ -27,11 +30,14 @@ function DraftItemRow({ item }: { item: Item }): ReactElement {
   const session = useSession();
   const showSaveError = useSaveErrorToast();
   const isBlocked = isBlockedStatus(item.status);
-  const conflicts = describeConflicts(tCheck, session.view, item, findOpenJobs(session.view, item.id));
+  const conflicts = useRecord(
+    useShallow((view) => describeConflicts(tCheck, view, item, findOpenJobs(view, item.id))),
+  );
   const conflictTone = conflicts.length > 0 ? 'warning' : undefined;
 
   return (
     <ListRow
+      testID={`draft-${getDisplayCode(item) ?? item.id}`}
       left={<ItemIconTile item={item} tone={isBlocked ? 'danger' : conflictTone} />}
       title={item.name}
       subtitle={joinLines([
@@ -51,13 +57,15 @@ function DraftItemRow({ item }: { item: Item }): ReactElement {
   );
 }
 
+const renderRow = (item: Item): ReactElement => <DraftItemRow item={item} />;
+
 export function DraftItemList({ items, header, empty }: DraftItemListProps): ReactElement {
   return (
     <CardList
       hasFooter
       sections={[{ key: 'items', rows: items }]}
       getRowKey={(item) => item.id}
-      renderRow={(item) => <DraftItemRow item={item} />}
+      renderRow={renderRow}
       header={header}
       empty={empty}
     />

@@ -115,7 +115,11 @@ export function createCheckFlow({
         return;
       }
       showFeedback(createItemFeedback(createContext(target, result), evaluation, read.method));
-      if (shouldOpenCase(session.view, getCheckTarget(session, target), evaluation)) {
+      // The target of a large draft takes time to build.
+      if (
+        evaluation.item.isCase &&
+        shouldOpenCase(session.view, getCheckTarget(session, target), evaluation)
+      ) {
         openCase({ target, caseId: evaluation.item.id, method: read.method });
       }
     }, showFailure);

@@ -60,7 +60,13 @@ export function useScanCheck(target: ScanTarget): ScanCheck {
     });
   }, [interruptedRead, navigation, session, flow, target]);
 
+  // Memoised controls and rows take these.
   const openSweep = useCallback(() => navigation.navigate('Sweep', { target }), [navigation, target]);
+  const checkByHand = useCallback(
+    (itemId: string) => flow.checkItem(target, toCheckRequest(itemId), 'manual'),
+    [flow, target],
+  );
+  const undoEntry = useCallback((entry: UndoEntry) => flow.undoEntries([entry]), [flow]);
 
   return {
     scannerProps: {
@@ -68,7 +74,7 @@ export function useScanCheck(target: ScanTarget): ScanCheck {
       onRead: (read) => void flow.checkRead(target, read),
       onSweep: openSweep,
     },
-    checkByHand: (itemId) => flow.checkItem(target, toCheckRequest(itemId), 'manual'),
-    undoEntry: (entry) => flow.undoEntries([entry]),
+    checkByHand,
+    undoEntry,
   };
 }

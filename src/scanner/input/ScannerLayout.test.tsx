@@ -8,6 +8,7 @@ import { createMemoryApi } from '../../../dev/memoryApi/createMemoryApi';
 import { pressControl } from '../../../dev/testing/interactions';
 import { AppProviders } from '../../AppProviders';
 import type { CodeRead } from '../../shared/scanTypes';
+import { CameraSummary } from './CameraSummary';
 import { ScannerLayout } from './ScannerLayout';
 import { useScanFeedback } from './useScanFeedback';
 
@@ -18,7 +19,7 @@ function TestScanner({ onRead }: { onRead: (read: CodeRead) => void }) {
     <ScannerLayout
       title="Test"
       header={null}
-      summary={null}
+      summary={<CameraSummary text="Summary" />}
       scanFeedback={useScanFeedback()}
       onRead={onRead}
     />
