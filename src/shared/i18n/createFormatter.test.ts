@@ -11,6 +11,10 @@ it('follows the 12-hour clock', () => {
   expect(createFormatter(i18n, false).formatTime(SATURDAY_EVENING)).toBe('7:00 PM');
 });
 
+it('accents the short Saturday in Portuguese', () => {
+  expect(createFormatter(createI18n('pt-BR'), true).formatWeekday(SATURDAY_EVENING)).toBe('sáb');
+});
+
 it('reads a date without a time as a local day', () => {
   expect(format.formatDateTime('2027-03-14')).toBe('Sun 14 Mar, 00:00');
 });

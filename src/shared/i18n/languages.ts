@@ -1,10 +1,20 @@
+import type { Locale } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
 import { es as esDateLocale } from 'date-fns/locale/es';
-import { ptBR as ptBRDateLocale } from 'date-fns/locale/pt-BR';
+import { ptBR as libraryPtBRDateLocale } from 'date-fns/locale/pt-BR';
 
 import { en } from './en';
 import { es } from './es';
 import { ptBR } from './pt-BR';
+
+// date-fns omits the accent of the short "sáb".
+const ptBRDateLocale: Locale = {
+  ...libraryPtBRDateLocale,
+  localize: {
+    ...libraryPtBRDateLocale.localize,
+    day: (day, options) => libraryPtBRDateLocale.localize.day(day, options).replace(/^sab$/, 'sáb'),
+  },
+};
 
 /** The first entry is the fallback. Each `name` is written in its own language. */
 export const LANGUAGES = [
