@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { pressControl, typeText } from '../dev/testing/interactions';
 import { renderApp } from '../dev/testing/renderApp';
+import { TAB_ROLE } from './shared/components/Touchable';
 
-const findSettingsTab = () => screen.findByRole('tab', { name: 'Settings' });
+const findSettingsTab = () => screen.findByRole(TAB_ROLE, { name: 'Settings' });
 
 afterEach(() => jest.restoreAllMocks());
 

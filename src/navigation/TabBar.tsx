@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { GradientDisc } from '../shared/components/GradientDisc';
 import { Icon, type IconName } from '../shared/components/Icon';
 import { Text } from '../shared/components/Text';
-import { Touchable } from '../shared/components/Touchable';
+import { TAB_ROLE, Touchable } from '../shared/components/Touchable';
 import { TAB_BAR_OVERLAP } from '../shared/hooks/useBottomInset';
 import type { TabRoutes } from '../shared/routes';
 import { createStyles } from '../shared/theme/createStyles';
@@ -45,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={isFocused}
             onPress={selectTab}

@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { Button } from '../../shared/components/Button';
 import { Text } from '../../shared/components/Text';
+import { useVoiceOverUpdate } from '../../shared/hooks/useVoiceOverUpdate';
 import { useTheme } from '../../shared/theme/useTheme';
 import { useAccounts } from '../../sync/AccountProvider';
 import { useSyncStatus } from '../../sync/hooks';
@@ -26,6 +27,7 @@ export function FirstSyncScreen(): ReactElement {
   const session = useSession();
   const recordCount = useSyncStatus((status) => status.firstSyncRecordCount);
   const failureKey = useSyncStatus(getFailureKey);
+  useVoiceOverUpdate(failureKey && t(failureKey));
 
   return (
     <BrandScreen>

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createUser } from '../../../dev/testing/factories';
 import { pressControl, typeText } from '../../../dev/testing/interactions';
 import { renderApp, renderScreen, TEST_PASSWORD } from '../../../dev/testing/renderApp';
+import { TAB_ROLE } from '../../shared/components/Touchable';
 
 const { email: EMAIL } = createUser();
 
@@ -22,7 +23,7 @@ describe('sign-in', () => {
   it('opens the tabs for an email with surrounding spaces', async () => {
     await renderApp({ isSignedIn: false });
     await submitLogin(` ${EMAIL} `);
-    expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+    expect(await screen.findByRole(TAB_ROLE, { name: 'Settings' })).toBeOnTheScreen();
   });
 
   it('asks for empty fields without sending a request', async () => {
@@ -71,7 +72,7 @@ describe('sign-in', () => {
     await requestCode();
     typeText('Code', api.getLastCode(EMAIL) ?? '');
     await pressControl('Sign in');
-    expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+    expect(await screen.findByRole(TAB_ROLE, { name: 'Settings' })).toBeOnTheScreen();
   });
 
   it('asks for 6 digits before it sends a code', async () => {
@@ -87,7 +88,7 @@ describe('sign-in', () => {
     await requestCode();
     await pressControl('Use my password instead');
     await submitLogin();
-    expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+    expect(await screen.findByRole(TAB_ROLE, { name: 'Settings' })).toBeOnTheScreen();
   });
 });
 
@@ -103,7 +104,7 @@ describe('first sync', () => {
     await screen.findByText('Couldn’t finish the download');
     adapterSpy.mockRestore();
     await pressControl('Try again');
-    expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+    expect(await screen.findByRole(TAB_ROLE, { name: 'Settings' })).toBeOnTheScreen();
   });
 });
 

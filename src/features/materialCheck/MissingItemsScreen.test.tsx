@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createScenarioRecords } from '../../../dev/testing/checkScenario';
 import { pressControl } from '../../../dev/testing/interactions';
 import { renderScreen } from '../../../dev/testing/renderApp';
+import { TAB_ROLE } from '../../shared/components/Touchable';
 
 function renderMissingItems() {
   const records = createScenarioRecords([
@@ -29,7 +30,7 @@ describe('Missing items', () => {
 
     await pressControl('Scan returns');
 
-    expect(await screen.findByRole('tab', { name: 'Return 1/3', selected: true })).toBeOnTheScreen();
+    expect(await screen.findByRole(TAB_ROLE, { name: 'Return 1/3', selected: true })).toBeOnTheScreen();
   });
 
   it('reports an item lost after a confirmation', async () => {

@@ -6,7 +6,7 @@ import type { Progress } from '../../domain/progress';
 import { getProgress } from '../../domain/progress';
 import { CHECK_STAGES } from '../../domain/stages';
 import { Text } from '../../shared/components/Text';
-import { Touchable } from '../../shared/components/Touchable';
+import { TAB_ROLE, Touchable } from '../../shared/components/Touchable';
 import { useCompactLayout } from '../../shared/hooks/useCompactLayout';
 import type { CheckStage } from '../../shared/scanTypes';
 import { createStyles } from '../../shared/theme/createStyles';
@@ -36,7 +36,7 @@ const StageTab = memo(function StageTab({
   const separator = useCompactLayout().isNarrow ? '\n' : ' ';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       onPress={() => onSelect(stage)}
       style={[styles.tab, isSelected && styles.selectedTab]}

@@ -10,6 +10,7 @@ import { GradientDisc } from '../../shared/components/GradientDisc';
 import { Icon } from '../../shared/components/Icon';
 import { Text } from '../../shared/components/Text';
 import { Touchable } from '../../shared/components/Touchable';
+import { useVoiceOverUpdate } from '../../shared/hooks/useVoiceOverUpdate';
 import { useFormat } from '../../shared/i18n/useFormat';
 import { createStyles } from '../../shared/theme/createStyles';
 import { COMPACT_MAX_FONT_SCALE, radius, sizes, spacing } from '../../shared/theme/tokens';
@@ -41,10 +42,13 @@ export function PunchCard({ openPair, todayTotalMs, nowMs }: PunchCardProps): Re
       : t('punchedInSince', { time: formatDateTime(openPair.startMs) });
   }
 
+  const statusLabel = getStatusLabel();
+  useVoiceOverUpdate(statusLabel);
+
   return (
     <Card style={styles.card}>
       <View aria-live="polite">
-        <Chip label={getStatusLabel()} tone={openPair ? 'success' : 'neutral'} icon="circle-medium" />
+        <Chip label={statusLabel} tone={openPair ? 'success' : 'neutral'} icon="circle-medium" />
       </View>
       <View accessible style={styles.total}>
         <Text variant="display" numberOfLines={1} adjustsFontSizeToFit testID="today-total">

@@ -1,7 +1,17 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { useAsyncPress, type PressHandler } from '../hooks/useAsyncPress';
+
+/** React Native gives the role `tab` no trait on iOS, so VoiceOver would read a tab as plain text. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: PressHandler;

@@ -7,7 +7,7 @@ import { createStyles } from '../theme/createStyles';
 import { COMPACT_MAX_FONT_SCALE, radius, spacing } from '../theme/tokens';
 import { toDate } from '../utils/dates';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TAB_ROLE, Touchable } from './Touchable';
 
 interface WeekDayProps {
   date: string;
@@ -34,7 +34,7 @@ export function WeekDay({
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={isMarked ? t('week.markedDay', { date: fullDate }) : fullDate}
       aria-selected={isSelected}
       disabled={isDisabled}

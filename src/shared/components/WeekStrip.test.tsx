@@ -1,8 +1,9 @@
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, within } from '@testing-library/react-native';
 
 import { pressControl } from '../../../dev/testing/interactions';
 import { UiWrapper } from '../../../dev/testing/UiWrapper';
 import { WeekStrip } from './WeekStrip';
+import { TAB_ROLE } from './Touchable';
 
 const TODAY = '2027-03-10';
 
@@ -16,7 +17,8 @@ function renderStrip(selectedDate: string) {
 
 it('disables the days before minDate', async () => {
   renderStrip(TODAY);
-  expect(await screen.findAllByRole('tab', { disabled: true })).toHaveLength(3);
+  const strip = within(await screen.findByTestId('week-strip'));
+  expect(strip.getAllByRole(TAB_ROLE, { disabled: true })).toHaveLength(3);
 });
 
 it('stops at minDate when it moves back a week', async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../shared/components/Banner';
+import { useVoiceOverUpdate } from '../../shared/hooks/useVoiceOverUpdate';
 import { spacing } from '../../shared/theme/tokens';
 import { useSyncStatus } from '../hooks';
 import { useSession } from '../SessionContext';
@@ -55,6 +56,7 @@ export const SyncBanner = memo(function SyncBanner(): ReactElement | null {
   }
 
   const bannerProps = getBannerProps();
+  useVoiceOverUpdate(bannerProps?.title ?? null);
   return (
     bannerProps && (
       <View aria-live="polite" style={styles.container}>
