@@ -23,14 +23,14 @@ import { CodeIndex, EventLineIndex, GroupIndex } from './tableIndexes';
 /** The phone's records in memory. A change costs in proportion to its own size, not to the catalogue's. */
 export class RecordIndex implements RecordView {
   private readonly itemChanges = new ChangeLog();
-  private readonly itemsByCode = new CodeIndex();
-  private readonly itemsByCase = new GroupIndex<Item>((item) => (item.mergedIntoId ? null : item.caseId));
+  private readonly itemIdsByCode = new CodeIndex();
+  private readonly itemIdsByCase = new GroupIndex<Item>((item) => (item.mergedIntoId ? null : item.caseId));
   private readonly linesByEvent = new EventLineIndex();
-  private readonly linesByItem = new GroupIndex<PickLine>((line) => line.itemId);
-  private readonly movementsByItem = new GroupIndex<Movement>((movement) => movement.itemIds);
-  private readonly ordersByItem = new GroupIndex<MaintenanceOrder>((order) => order.itemId);
-  private readonly incidentsByItem = new GroupIndex<Incident>((incident) => incident.itemId);
-  private readonly attendanceByEvent = new GroupIndex<Attendance>((mark) => mark.eventId);
+  private readonly lineIdsByItem = new GroupIndex<PickLine>((line) => line.itemId);
+  private readonly movementIdsByItem = new GroupIndex<Movement>((movement) => movement.itemIds);
+  private readonly orderIdsByItem = new GroupIndex<MaintenanceOrder>((order) => order.itemId);
+  private readonly incidentIdsByItem = new GroupIndex<Incident>((incident) => incident.itemId);
+  private readonly attendanceIdsByEvent = new GroupIndex<Attendance>((mark) => mark.eventId);
 
   /** Holds the work on the large indexes that the Agenda does not read, so that a launch does not wait for it. */
   readonly backlog = new Backlog();
@@ -38,16 +38,20 @@ export class RecordIndex implements RecordView {
   private readonly tables: { [Type in RecordType]: RecordTable<RecordsByType[Type]> } = {
     events: new RecordTable(this.backlog),
     items: new RecordTable(this.backlog, {
-      deferred: [this.itemsByCode, this.itemsByCase, this.itemChanges.createIndex<Item>((item) => item.id)],
+      deferred: [
+        this.itemIdsByCode,
+        this.itemIdsByCase,
+        this.itemChanges.createIndex<Item>((item) => item.id),
+      ],
     }),
     lines: new RecordTable(this.backlog, {
       immediate: [this.linesByEvent],
-      deferred: [this.linesByItem, this.itemChanges.createIndex<PickLine>((line) => line.itemId)],
+      deferred: [this.lineIdsByItem, this.itemChanges.createIndex<PickLine>((line) => line.itemId)],
     }),
-    movements: new RecordTable(this.backlog, { immediate: [this.movementsByItem] }),
-    orders: new RecordTable(this.backlog, { immediate: [this.ordersByItem] }),
-    incidents: new RecordTable(this.backlog, { immediate: [this.incidentsByItem] }),
-    attendance: new RecordTable(this.backlog, { immediate: [this.attendanceByEvent] }),
+    movements: new RecordTable(this.backlog, { immediate: [this.movementIdsByItem] }),
+    orders: new RecordTable(this.backlog, { immediate: [this.orderIdsByItem] }),
+    incidents: new RecordTable(this.backlog, { immediate: [this.incidentIdsByItem] }),
+    attendance: new RecordTable(this.backlog, { immediate: [this.attendanceIdsByEvent] }),
     crew: new RecordTable(this.backlog),
     punches: new RecordTable(this.backlog),
   };
@@ -103,18 +107,18 @@ export class RecordIndex implements RecordView {
 
   getItemByCode(code: string): Item | undefined {
     this.backlog.flush();
-    const itemId = this.itemsByCode.getId(code);
+    const itemId = this.itemIdsByCode.getId(code);
     return itemId === undefined ? undefined : this.tables.items.get(itemId);
   }
 
   getItemsByCodeIgnoringCase(code: string): readonly Item[] {
     this.backlog.flush();
-    return this.tables.items.getMany(this.itemsByCode.getIdsIgnoringCase(code));
+    return this.tables.items.getMany(this.itemIdsByCode.getIdsIgnoringCase(code));
   }
 
   getCaseItems(caseId: string): readonly Item[] {
     this.backlog.flush();
-    return this.tables.items.getMany(this.itemsByCase.getIds(caseId));
+    return this.tables.items.getMany(this.itemIdsByCase.getIds(caseId));
   }
 
   getLine(eventId: string, itemId: string): PickLine | undefined {
@@ -127,7 +131,7 @@ export class RecordIndex implements RecordView {
 
   getItemLines(itemId: string): readonly PickLine[] {
     this.backlog.flush();
-    return this.tables.lines.getMany(this.linesByItem.getIds(itemId));
+    return this.tables.lines.getMany(this.lineIdsByItem.getIds(itemId));
   }
 
   getMovement(movementId: string): Movement | undefined {
@@ -139,7 +143,7 @@ export class RecordIndex implements RecordView {
   }
 
   getItemMovements(itemId: string): readonly Movement[] {
-    return this.tables.movements.getMany(this.movementsByItem.getIds(itemId));
+    return this.tables.movements.getMany(this.movementIdsByItem.getIds(itemId));
   }
 
   getOrder(orderId: string): MaintenanceOrder | undefined {
@@ -151,7 +155,7 @@ export class RecordIndex implements RecordView {
   }
 
   getItemOrders(itemId: string): readonly MaintenanceOrder[] {
-    return this.tables.orders.getMany(this.ordersByItem.getIds(itemId));
+    return this.tables.orders.getMany(this.orderIdsByItem.getIds(itemId));
   }
 
   getIncident(incidentId: string): Incident | undefined {
@@ -163,7 +167,7 @@ export class RecordIndex implements RecordView {
   }
 
   getItemIncidents(itemId: string): readonly Incident[] {
-    return this.tables.incidents.getMany(this.incidentsByItem.getIds(itemId));
+    return this.tables.incidents.getMany(this.incidentIdsByItem.getIds(itemId));
   }
 
   getAttendance(eventId: string, userId: string): Attendance | undefined {
@@ -171,7 +175,7 @@ export class RecordIndex implements RecordView {
   }
 
   getEventAttendance(eventId: string): readonly Attendance[] {
-    return this.tables.attendance.getMany(this.attendanceByEvent.getIds(eventId));
+    return this.tables.attendance.getMany(this.attendanceIdsByEvent.getIds(eventId));
   }
 
   getCrewMember(userId: string): CrewMember | undefined {

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ToastView } from '../../shared/components/ToastView';
@@ -14,7 +14,7 @@ export function FeedbackToast({ scanFeedback }: { scanFeedback: ScanFeedbackStat
   const { store, clearFeedback } = scanFeedback;
   // `useStore` would render the toast before the scan's records, and lay the screen out twice.
   const [feedback, setFeedback] = useState(store.getState);
-  useEffect(() => store.subscribe(setFeedback), [store]);
+  useLayoutEffect(() => store.subscribe(setFeedback), [store]);
   if (!feedback) return null;
 
   const actions = feedback.actions?.map((action) => ({
