@@ -38,6 +38,15 @@ it('yields when a slice has used its time', () => {
   expect(completedNames).toEqual(['a', 'b']);
 });
 
+it('runs no extra slice for a second caller', () => {
+  const { backlog, completedNames } = createBacklog('a', 'b', 'c');
+
+  void backlog.flushInBackground();
+  void backlog.flushInBackground();
+
+  expect(completedNames).toEqual(['a', 'b']);
+});
+
 it('runs each task once when a reader flushes between two slices', async () => {
   const { backlog, completedNames } = createBacklog('a', 'b', 'c', 'd');
   const flushed = backlog.flushInBackground();

@@ -7,6 +7,7 @@ const SLICE_DURATION_MS = 8;
 export class Backlog {
   private tasks: (() => void)[] = [];
   private nextIndex = 0;
+  private backgroundFlush: Promise<void> | null = null;
 
   defer(task: () => void): void {
     this.tasks.push(task);
@@ -23,7 +24,12 @@ export class Backlog {
   }
 
   /** Runs the deferred tasks in slices, and lets the UI handle input between two slices. */
-  async flushInBackground(): Promise<void> {
+  flushInBackground(): Promise<void> {
+    this.backgroundFlush ??= this.runSlices().finally(() => (this.backgroundFlush = null));
+    return this.backgroundFlush;
+  }
+
+  private async runSlices(): Promise<void> {
     let endMs = Date.now() + SLICE_DURATION_MS;
     while (this.tasks.length > 0) {
       this.runNextTask();
