@@ -14,12 +14,10 @@ function parseTerms(query: string): string[] {
 
 type Matcher = (item: Item, rowIndex: number) => boolean | undefined;
 
-/** Tag ids are stored in upper case. */
-function createMatcher({ texts }: SearchIndex, term: string): Matcher {
+function createMatcher({ texts, tagIds }: SearchIndex, term: string): Matcher {
   if (!TAG_ID_TERM.test(term)) return (_, rowIndex) => texts[rowIndex]?.includes(term);
   const tagId = term.toUpperCase();
-  return ({ rfidEpc, nfcUid }, rowIndex) =>
-    rfidEpc?.includes(tagId) || nfcUid?.includes(tagId) || texts[rowIndex]?.includes(term);
+  return (_, rowIndex) => tagIds[rowIndex]?.includes(tagId) || texts[rowIndex]?.includes(term);
 }
 
 function findItems(index: SearchIndex, terms: string[]): readonly Item[] {

@@ -11,6 +11,8 @@ export interface SearchIndex {
   items: readonly Item[];
   /** The folded name, QR code and category of each of `items`. */
   texts: readonly string[];
+  /** The NFC UID and the EPC of each of `items`, in upper case as stored. */
+  tagIds: readonly string[];
 }
 
 interface CatalogueIndex extends SearchIndex {
@@ -28,7 +30,8 @@ export function createSearchIndex(items: readonly Item[]): SearchIndex {
     ({ name, qrCode, category }) =>
       foldSharedText(name) + SEPARATOR + foldText(qrCode ?? '') + SEPARATOR + foldSharedText(category),
   );
-  return { items, texts };
+  const tagIds = items.map(({ nfcUid, rfidEpc }) => (nfcUid ?? '') + SEPARATOR + (rfidEpc ?? ''));
+  return { items, texts, tagIds };
 }
 
 function createCatalogueIndex(sourceItems: readonly Item[]): CatalogueIndex {
