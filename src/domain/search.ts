@@ -12,23 +12,27 @@ function parseTerms(query: string): string[] {
   return words.map((word) => (COLON_SEPARATED_BYTES.test(word) ? word.replace(/:/g, '') : word));
 }
 
-type Matcher = (item: Item, rowIndex: number) => boolean | undefined;
-
-function createMatcher({ texts, tagIds }: SearchIndex, term: string): Matcher {
-  if (!TAG_ID_TERM.test(term)) return (_, rowIndex) => texts[rowIndex]?.includes(term);
+/** Returns a function that tests the row at an index for `term`. */
+function createMatcher(
+  { texts, tagIds }: SearchIndex,
+  term: string,
+): (rowIndex: number) => boolean | undefined {
+  if (!TAG_ID_TERM.test(term)) return (rowIndex) => texts[rowIndex]?.includes(term);
   const tagId = term.toUpperCase();
-  return (_, rowIndex) => tagIds[rowIndex]?.includes(tagId) || texts[rowIndex]?.includes(term);
+  return (rowIndex) => tagIds[rowIndex]?.includes(tagId) || texts[rowIndex]?.includes(term);
 }
 
 function findItems(index: SearchIndex, terms: string[]): readonly Item[] {
   // The longest term usually leaves the fewest rows for the others.
-  const matchers = terms
+  const [firstMatcher, ...otherMatchers] = terms
     .sort((left, right) => right.length - left.length)
     .map((term) => createMatcher(index, term));
-  if (matchers.length === 0) return index.items;
-  // With one term this makes one call a row. A call costs as much as a comparison on Hermes.
+  if (!firstMatcher) return index.items;
+  // `every` is slow on Hermes, so it runs only for the rows that need it.
+  const matchesOthers = (rowIndex: number): boolean => otherMatchers.every((matcher) => matcher(rowIndex));
+  const hasOneTerm = otherMatchers.length === 0;
   return index.items.filter(
-    matchers.reduce((left, right) => (item, rowIndex) => left(item, rowIndex) && right(item, rowIndex)),
+    (_, rowIndex) => firstMatcher(rowIndex) && (hasOneTerm || matchesOthers(rowIndex)),
   );
 }
 
