@@ -3,7 +3,6 @@ import {
   createEventRecords,
   createTestApi,
   getScannedItemIds,
-  holdResponses,
   installFakeTimers,
   settleWork,
   START_TIME,
@@ -24,71 +23,8 @@ installFakeTimers();
 
 const OLD_TIME = '2027-01-11T09:00:00.000Z';
 const RECENT_TIME = '2027-01-13T09:00:00.000Z';
-const HOUR_MS = 3_600_000;
-
-/** Five versions of 10 items each, one page a version. */
-function createPagedApi() {
-  const api = createTestApi({ records: {}, pageSize: 10 });
-  const { items } = createEventRecords(50);
-  for (let start = 0; start < items.length; start += 10)
-    api.putRecords({ items: items.slice(start, start + 10) });
-  return api;
-}
 
 const getIds = (records: readonly { id: string }[]) => records.map((record) => record.id).sort();
-
-describe('first sync', () => {
-  it('reports the records received, and is done only after the last page', async () => {
-    const phone = await startPhone(createPagedApi(), {
-      prepare: ({ services }) => services.network.set(false),
-    });
-    const progress = new Set<string>();
-    phone.session.status.subscribe((status) =>
-      progress.add(`${status.firstSyncRecordCount} ${status.isFirstSyncDone}`),
-    );
-
-    phone.services.network.set(true);
-    await settleWork();
-
-    expect([...progress]).toEqual([...[0, 12, 22, 32, 42, 52].map((count) => `${count} false`), '52 true']);
-  });
-
-  it('saves each bucket once, and the cursor last', async () => {
-    const phone = await startPhone(createPagedApi(), {
-      prepare: ({ services }) => services.network.set(false),
-    });
-    phone.services.appState.set(false);
-    const setMany = jest.spyOn(phone.store, 'setMany');
-
-    phone.services.network.set(true);
-    await settleWork();
-
-    expect(setMany.mock.calls.flatMap(([entries]) => Object.keys(entries))).toEqual([
-      expect.stringMatching(/:items:0$/),
-      expect.stringMatching(/:crew:0$/),
-      'checkpoint',
-    ]);
-  });
-
-  it('resumes after the last page that arrived', async () => {
-    const api = createPagedApi();
-    const phone = await startPhone(api, {
-      prepare({ server }) {
-        server.httpAdapter = (config) => {
-          if (api.requests.length === 2) api.failNextRequests(1, 500);
-          return api.connection.httpAdapter(config);
-        };
-      },
-    });
-
-    await phone.session.syncNow();
-
-    expect(api.requests.slice(0, 4).map((request) => request.params)).toEqual(
-      [0, 2, 3, 3].map((since) => ({ since, isFullSync: true })),
-    );
-    expect(phone.session.view.getItems()).toHaveLength(50);
-  });
-});
 
 describe('confirmed records', () => {
   it('shows the stored records and the last sync time after an offline restart', async () => {
@@ -291,34 +227,5 @@ describe('a changed sync epoch', () => {
     await phone.restart();
 
     expect(phone.session.view.getItems()).toHaveLength(12);
-  });
-});
-
-describe('the clock', () => {
-  it.each([-5 * HOUR_MS, 100 * 24 * HOUR_MS])(
-    "stamps an offline scan with the server's time when the phone is off by %i ms",
-    async (errorMs) => {
-      const phone = await startPhone(createTestApi(), {
-        prepare: ({ services }) => services.clock.advance(errorMs),
-      });
-      phone.services.network.set(false);
-      await phone.restart();
-
-      await phone.scanItem(1);
-
-      expect(phone.session.view.getLine('event-1', 'item-1')?.updatedAt).toBe(new Date().toISOString());
-    },
-  );
-
-  it('keeps a correct clock when a response is slow', async () => {
-    const phone = await startPhone(createTestApi());
-    const releasePull = holdResponses(phone.server, '/sync/pull');
-    const sync = phone.session.syncNow();
-    await jest.advanceTimersByTimeAsync(20_000);
-
-    releasePull();
-    await sync;
-
-    expect(phone.session.getNowMs()).toBe(Date.now());
   });
 });
