@@ -27,6 +27,23 @@ describe('sync cycles', () => {
     expect(tomPhone.getStage(1)).toBe('picked');
   });
 
+  it('starts the cycle of an action in a later task', async () => {
+    const phone = await startPhone(createTestApi());
+
+    await phone.scanItem(1);
+
+    expect(phone.getStatus()).toMatchObject({ pendingUploadCount: 1, isSyncing: false });
+  });
+
+  it('starts the cycle of an action without a timer in the background', async () => {
+    const phone = await startPhone(createTestApi());
+    phone.services.appState.set(false);
+
+    await phone.scanItem(1);
+
+    expect(phone.getStatus().isSyncing).toBe(true);
+  });
+
   it('pulls at once and then twice a second while messages keep coming', async () => {
     const api = createTestApi();
     const phone = await startPhone(api);
